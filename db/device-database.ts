@@ -1,0 +1,14 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+import { type Database, prepareDatabase } from "./database";
+
+let opened: Database | null = null;
+
+export async function openDeviceDatabase(): Promise<void> {
+  opened = await prepareDatabase(await openDatabaseAsync("random-choice-wheel.db"));
+}
+
+export function deviceDatabase(): Database {
+  if (!opened) throw new Error("The database is used before the launch has opened it.");
+  return opened;
+}

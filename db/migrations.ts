@@ -1,0 +1,40 @@
+/**
+ * Entry N takes the database from version N to N + 1. Released entries never change: append.
+ * There are no foreign keys, because sync can deliver an option before its group.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE groups (
+     id TEXT PRIMARY KEY,
+     name TEXT NOT NULL,
+     emoji TEXT NOT NULL,
+     preferredMode TEXT NOT NULL,
+     templateKey TEXT,
+     sortIndex INTEGER NOT NULL,
+     createdAt TEXT NOT NULL,
+     updatedAt TEXT NOT NULL,
+     deleted INTEGER NOT NULL
+   );
+   CREATE TABLE options (
+     id TEXT PRIMARY KEY,
+     groupId TEXT NOT NULL,
+     label TEXT NOT NULL,
+     sortIndex INTEGER NOT NULL,
+     updatedAt TEXT NOT NULL,
+     deleted INTEGER NOT NULL
+   );
+   CREATE INDEX options_by_group ON options (groupId);
+   CREATE TABLE results (
+     sequence INTEGER PRIMARY KEY,
+     id TEXT NOT NULL UNIQUE,
+     groupId TEXT NOT NULL,
+     optionId TEXT NOT NULL,
+     labelSnapshot TEXT NOT NULL,
+     mode TEXT NOT NULL,
+     drawnAt TEXT NOT NULL
+   );
+   CREATE INDEX results_by_group ON results (groupId);
+   CREATE TABLE sync_key (
+     onlyRow INTEGER PRIMARY KEY CHECK (onlyRow = 1),
+     value TEXT NOT NULL
+   );`,
+];

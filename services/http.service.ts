@@ -1,0 +1,51 @@
+import * as v from "valibot";
+
+import { HttpError } from "@/protocol/http-error";
+
+export interface JsonRequest {
+  method: "GET" | "POST" | "DELETE";
+  timeoutMs: number;
+  headers?: Record<string, string>;
+  body?: unknown;
+  signal?: AbortSignal;
+}
+
+export interface JsonReply {
+  body: unknown;
+  headers: Headers;
+}
+
+const refusalSchema = v.fallback(v.object({ code: v.string() }), { code: "unknown" });
+
+/** Throws `HttpError` on a refusal. Any other error means that no usable reply came in time. */
+export async function requestJson(url: string, request: JsonRequest): Promise<JsonReply> {
+  const { method, timeoutMs, headers, body, signal } = request;
+  // React Native has neither AbortSignal.timeout nor AbortSignal.any.
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  const timer = setTimeout(abort, timeoutMs);
+  signal?.addEventListener("abort", abort);
+  if (signal?.aborted) abort();
+
+  try {
+    const response = await fetch(url, {
+      method,
+      headers: body === undefined ? headers : { ...headers, "content-type": "application/json" },
+      body: body === undefined ? undefined : JSON.stringify(body),
+      credentials: "omit",
+      signal: controller.signal,
+    });
+    if (!response.ok) {
+      // A proxy's error page is not JSON, and its status still counts.
+      const refusal: unknown = await response.json().catch(() => null);
+      throw new HttpError(response.status, v.parse(refusalSchema, refusal).code);
+    }
+    return {
+      body: response.status === 204 ? null : await response.json(),
+      headers: response.headers,
+    };
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abort);
+  }
+}
