@@ -1,0 +1,49 @@
+import { HttpError } from "@/protocol/http-error";
+import { beatsServerCopy } from "@/protocol/merge";
+import { screenRecords } from "@/protocol/record-schema";
+import type { Group, Option, Records } from "@/protocol/records";
+import type { Cloud, PullReply, PushReply } from "@/protocol/sync";
+
+import { batchOf } from "./sync-records";
+
+/** The cloud in memory, which can be set to fail, be slow or refuse. */
+export class CloudStandIn implements Cloud {
+  failing = false;
+  refusal: HttpError | null = null;
+  /** Awaited before each answer: a timer makes it slow, and a test's own promise holds it. */
+  delay: (call: keyof Cloud) => Promise<unknown> = async () => {};
+  readonly calls: (keyof Cloud)[] = [];
+
+  private readonly rows = new Map<string, { record: Group | Option; storedAt: number }>();
+  private lastStoredAt = 0;
+
+  async push(records: Records): Promise<PushReply> {
+    await this.receive("push");
+    const { valid, rejected } = screenRecords(records);
+    for (const record of [...valid.groups, ...valid.options]) {
+      if (beatsServerCopy(record.updatedAt, this.rows.get(record.id)?.record.updatedAt)) {
+        this.rows.set(record.id, { record, storedAt: ++this.lastStoredAt });
+      }
+    }
+    return { rejected };
+  }
+
+  async pull(since: string | null): Promise<PullReply> {
+    await this.receive("pull");
+    const after = since === null ? 0 : Date.parse(since);
+    const fresh = [...this.rows.values()].filter(({ storedAt }) => storedAt > after);
+    const cursor = new Date(this.lastStoredAt).toISOString();
+    return { ...batchOf(...fresh.map(({ record }) => record)), cursor, more: false };
+  }
+
+  records(): (Group | Option)[] {
+    return [...this.rows.values()].map(({ record }) => record);
+  }
+
+  private async receive(call: keyof Cloud): Promise<void> {
+    this.calls.push(call);
+    await this.delay(call);
+    if (this.failing) throw new TypeError("Network request failed");
+    if (this.refusal) throw this.refusal;
+  }
+}
