@@ -1,0 +1,19 @@
+import { POSTGRES, SQLITE } from "./sync-backend";
+
+/** Declares the suite for each database. One that is missing shows as skipped. */
+export function describeOn(kinds, suite) {
+  for (const kind of kinds) {
+    (kind.available ? describe : describe.skip)(`on ${kind.name}`, () => suite(kind));
+  }
+}
+
+export const BOTH_DATABASES = [SQLITE, POSTGRES];
+
+/** Returns a function that registers a clean-up. They run after each test, the latest first. */
+export function cleanUpAfterEach() {
+  const tasks = [];
+  afterEach(async () => {
+    while (tasks.length > 0) await tasks.pop()();
+  });
+  return (task) => tasks.push(task);
+}
