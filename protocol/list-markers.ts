@@ -17,11 +17,11 @@ const NUMBERINGS = [
   /^#?(\p{Nd}{1,3})(?:[.:．：](?!\p{Nd})\)?|[)）、]| ?[-–—](?= ))/u,
   /^[(（[【](\p{Nd}{1,3}|[a-z])[)）\]】]/iu,
   /^#(\d{1,3})(?= )/,
-  /^([①-⑳㉑-㉟㊱-㊿]|🔟|\d(?=\uFE0F?\u20E3))\uFE0F?\u20E3?/u,
+  /^([①-⑳❶-❿㉑-㉟㊱-㊿]|🔟|\d(?=\uFE0F?\u20E3))\uFE0F?\u20E3?/u,
   /^([a-z])[.)](?= )/i,
   /^([一二三四五六七八九十])、/,
 ];
-const ALPHABETS = ["abcdefghijklmnopqrstuvwxyz", "一二三四五六七八九十"];
+const ALPHABETS = ["abcdefghijklmnopqrstuvwxyz", "一二三四五六七八九十", "❶❷❸❹❺❻❼❽❾❿"];
 
 /** Unicode lays out every script's digits in a row from zero, so a digit's value is its offset. */
 function digitValue(digit: string): number {

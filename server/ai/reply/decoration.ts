@@ -1,0 +1,51 @@
+import { distinctLabels } from "@/protocol/suggestions";
+
+import { endsInFullStop, mostly, wordCount } from "./prose";
+
+/** "**Name:** text" or "**Name** - text": the model itself set the name apart. */
+const BOLD_NAME = /^\*\*([^*]+?)(?:[:：]\*\*|\*\* ?(?:[:：(（]|[-–—] ))/;
+
+/** Each captures a name and the rest. Dashes come first, since titles hold colons more often. */
+const SEPARATORS = [/^(.+?)(?: [-–] | ?—+ ?)(.+)$/, /^(.+)(?:: |：)(.+)$/, /^(.+?) \((.+)\)$/];
+
+/** Pairs of an opening and a closing mark, the two of equal length. */
+const WRAPPERS = "\"\" '' “” ‘’ „“ «» 「」 『』 《》 ** __ ____ ``"
+  .split(" ")
+  .map((pair) => [pair.slice(0, pair.length / 2), pair.slice(pair.length / 2)]);
+
+/** Longer than a name with its description. The separators are slow on an endless item. */
+const MAX_ITEM_LENGTH = 1000;
+
+/** A subtitle is short or in title case. A description reads as a sentence. */
+function isDescription(text: string): boolean {
+  if (endsInFullStop(text)) return wordCount(text) >= 3;
+  const words = text.split(" ").filter((word) => word.length > 3);
+  return wordCount(text) >= 5 && mostly(words, (word) => !/^\p{Lu}/u.test(word));
+}
+
+/** Judged on the whole list, like numbering, so that "Mission: Impossible" stays whole. */
+function withoutDescriptions(items: string[]): string[] {
+  for (const separator of SEPARATORS) {
+    const splits = items.map((item) => separator.exec(item));
+    const names = items.map((item, index) => splits[index]?.[1] ?? item);
+    // In "Dare: sing a song" the first part repeats, and the second is the option.
+    const namesDiffer = distinctLabels(names).length === distinctLabels(items).length;
+    if (namesDiffer && mostly(splits, (split) => isDescription(split?.[2] ?? ""))) return names;
+  }
+  return items;
+}
+
+function unwrap(item: string): string {
+  for (const [open = "", close = ""] of WRAPPERS) {
+    if (!item.startsWith(open) || !item.endsWith(close)) continue;
+    const inner = item.slice(open.length, -close.length);
+    if (!inner.includes(close) && /[\p{L}\p{N}]/u.test(inner)) return unwrap(inner.trim());
+  }
+  return item;
+}
+
+/** Takes off what models add to a label: descriptions, emphasis and quotes. */
+export function withoutDecoration(items: string[]): string[] {
+  const names = items.map((item) => BOLD_NAME.exec(item)?.[1] ?? item.slice(0, MAX_ITEM_LENGTH));
+  return withoutDescriptions(names).map((name) => unwrap(name.replace(/\*\*([^*]+)\*\*/g, "$1")));
+}
