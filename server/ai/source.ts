@@ -1,0 +1,12 @@
+import type { SuggestionRequest } from "@/protocol/suggestions";
+
+export interface Question {
+  request: SuggestionRequest;
+  /** What this client was lately given for the same request, oldest first. */
+  shown: string[];
+  /** Fires when the client has gone. */
+  signal: AbortSignal;
+}
+
+/** A model or the stand-in. It gives clean labels to choose from, or throws `HttpError`. */
+export type Source = (question: Question) => Promise<string[]>;
