@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import { once } from "node:events";
 import { copyFileSync, readdirSync, readFileSync } from "node:fs";
-import { request } from "node:http";
+import { Agent, request } from "node:http";
 import { join } from "node:path";
 
 import { cloudAt } from "@/services/sync.service";
@@ -65,6 +65,8 @@ describeOn(BOTH_DATABASES, (kind) => {
   test("told to stop, it finishes the push in hand and has logged nothing of it", async () => {
     const backend = await run(await emptyDatabase(kind));
     const push = request(`${backend.url}/sync/push`, {
+      // Like a proxy, this client keeps its connection for as long as it may.
+      agent: new Agent({ keepAlive: true }),
       method: "POST",
       headers: {
         authorization: `Bearer ${newKey()}`,

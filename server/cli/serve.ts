@@ -24,6 +24,8 @@ export async function serve({ webRoot, ...options }: BackendOptions): Promise<vo
     const address = await app.listen({ host: HOST, port: PORT });
     closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
       if (err) console.error(err);
+      // A connection that is busy now would be kept alive afterwards, and hold up the exit.
+      app.server.keepAliveTimeout = 1;
       await app.close();
     });
     console.log(`Random Choice Wheel is at ${address}`);
