@@ -2,16 +2,18 @@ import { prepareDatabase } from "@/db/database";
 import { replicaOf } from "@/db/sync-replica";
 import { groupsTable, optionsTable } from "@/db/tables";
 import { SyncSession } from "@/lib/sync/session";
+import type { Group, Option } from "@/protocol/records";
+import type { Cloud } from "@/protocol/sync";
 
-import { connect } from "./expo-sqlite";
+import { connect } from "./node-sqlite";
 import { batchOf } from "./sync-records";
 
 /** A device's real database and real sync, without its screens. */
-export async function createDevice(cloud) {
+export async function createDevice(cloud: Cloud) {
   const connection = connect();
   const database = await prepareDatabase(connection);
   let running = new AbortController();
-  let session;
+  let session: SyncSession;
 
   const device = {
     connection,
@@ -23,7 +25,7 @@ export async function createDevice(cloud) {
       running = new AbortController();
       session = new SyncSession(replicaOf(database), nextCloud, running.signal);
     },
-    save: (...records) =>
+    save: (...records: (Group | Option)[]) =>
       database.write(async (sql) => {
         const { groups, options } = batchOf(...records);
         await groupsTable.put(sql, groups);
