@@ -6,7 +6,7 @@ import type { PullReply, PushReply } from "./sync";
 import { lengthProblem, tidyText } from "./text";
 
 /** Any ISO time, rewritten to the one form in which times sort as text. */
-export const timeSchema = v.pipe(
+const timeSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.transform((time) => new Date(time).toJSON()),

@@ -11,6 +11,7 @@ import {
   SqliteDialect,
 } from "kysely";
 import { Migrator } from "kysely/migration";
+import { LRUCache } from "lru-cache";
 import { Pool } from "pg";
 
 import type { Records } from "@/protocol/records";
@@ -46,7 +47,21 @@ export function sqliteIn(folder: string): Dialect {
   database.pragma("synchronous = FULL");
   // Deleted text is overwritten instead of lingering in free pages.
   database.pragma("secure_delete = ON");
-  return new SqliteDialect({ database });
+
+  // Kysely prepares each query anew, which costs an idle pull more than running it does.
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 100,
+    memoMethod: (sql) => database.prepare(sql),
+  });
+  return new SqliteDialect({
+    database: {
+      prepare: (sql) => statements.memo(sql),
+      close: () => database.close(),
+      get inTransaction() {
+        return database.inTransaction;
+      },
+    },
+  });
 }
 
 export function postgresAt(url: string): Dialect {

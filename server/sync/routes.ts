@@ -4,7 +4,7 @@ import type { FastifyInstance } from "fastify";
 import * as v from "valibot";
 
 import { HttpError } from "@/protocol/http-error";
-import { screenRecords, timeSchema } from "@/protocol/record-schema";
+import { screenRecords } from "@/protocol/record-schema";
 import {
   type PullReply,
   type PushReply,
@@ -34,7 +34,12 @@ const settingsSchema = v.object({
 });
 
 const pushSchema = v.object({ groups: v.array(v.unknown()), options: v.array(v.unknown()) });
-const pullSchema = v.object({ since: v.optional(v.union([v.literal(""), timeSchema])) });
+const cursorSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((time) => !Number.isNaN(Date.parse(time))),
+);
+const pullSchema = v.object({ since: v.optional(v.union([cursorSchema, v.literal("")])) });
 
 /** A full push of the longest labels takes about 620 kB. */
 const PUSH_BYTES = 1024 * 1024;
@@ -60,14 +65,19 @@ export async function syncRoutes(app: FastifyInstance, options: BackendOptions):
   app.addHook("onClose", () => db.destroy());
   const store = new SyncStore(db, settings.SYNC_RECORDS_PER_KEY);
 
-  // Both checks come before the body is read.
+  const countRequest = app.createRateLimit({
+    max: settings.SYNC_REQUESTS_PER_MINUTE,
+    timeWindow: 60_000,
+  });
   app.decorateRequest("syncKeyHash", "");
-  app.addHook(
-    "onRequest",
-    app.rateLimit({ max: settings.SYNC_REQUESTS_PER_MINUTE, timeWindow: 60_000 }),
-  );
+  // Both checks come before the body is read.
   app.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
+    const rate = await countRequest(request);
+    if (!rate.isAllowed && rate.isExceeded) {
+      reply.header("retry-after", rate.ttlInSeconds);
+      throw new HttpError(429, "rate_limited");
+    }
     request.syncKeyHash = keyHashOf(request.headers.authorization);
   });
 

@@ -1,4 +1,4 @@
-import type { Kysely, Selectable, Transaction } from "kysely";
+import type { CompiledQuery, Kysely, Selectable, Transaction } from "kysely";
 
 import { HttpError } from "@/protocol/http-error";
 import { beatsServerCopy } from "@/protocol/merge";
@@ -6,6 +6,9 @@ import type { Records, SyncedRecord } from "@/protocol/records";
 import { ERASED, type PullReply, RECORDS_PER_PAGE } from "@/protocol/sync";
 
 import type { Tables } from "./database";
+
+type KeyRow = Selectable<Tables["sync_keys"]>;
+type KeyState = Pick<KeyRow, "erased" | "last_stored_at">;
 
 interface Change {
   kind: keyof Records;
@@ -29,10 +32,7 @@ function latestChanges(records: Records): Change[] {
  * Makes or touches the key's row, which locks it until the commit. Writers to one key therefore
  * commit in the order of their `stored_at`, and no cursor can pass a row that is still to come.
  */
-function lockKey(
-  transaction: Transaction<Tables>,
-  keyHash: string,
-): Promise<Selectable<Tables["sync_keys"]>> {
+function lockKey(transaction: Transaction<Tables>, keyHash: string): Promise<KeyRow> {
   return transaction
     .insertInto("sync_keys")
     .values({ key_hash: keyHash })
@@ -90,11 +90,20 @@ async function upsert(
 
 /** Every key's records. Each query is scoped to one key, known here only by its hash. */
 export class SyncStore {
+  /** Compiled once, because it is all that an idle pull runs. Its parameter is the key's hash. */
+  private readonly keyQuery: CompiledQuery<KeyState>;
+
   constructor(
     private readonly db: Kysely<Tables>,
     private readonly recordsPerKey: number,
     private readonly now: () => number = Date.now,
-  ) {}
+  ) {
+    this.keyQuery = db
+      .selectFrom("sync_keys")
+      .select(["erased", "last_stored_at"])
+      .where("key_hash", "=", "")
+      .compile();
+  }
 
   /** When the key is full, edits and deletions are still stored before the 507 is thrown. */
   async push(keyHash: string, records: Records): Promise<void> {
@@ -135,11 +144,8 @@ export class SyncStore {
       cursor: since ?? new Date(0).toISOString(),
       more: false,
     };
-    const key = await this.db
-      .selectFrom("sync_keys")
-      .select(["erased", "last_stored_at"])
-      .where("key_hash", "=", keyHash)
-      .executeTakeFirst();
+    const keyQuery = { ...this.keyQuery, parameters: [keyHash] };
+    const [key] = (await this.db.executeQuery<KeyState>(keyQuery)).rows;
     if (key?.erased) throw new HttpError(403, ERASED);
     // Nearly every pull ends here, without touching the records.
     if (!key || Number(key.last_stored_at) <= after) return reply;
