@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, Text, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { colors, layout, radii, spacing, typography } from "@/constants/theme";
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  /** Android's back and the Escape key. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. iOS presents one modal at a time, so never stack two. */
+export default function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <SafeAreaView style={styles.frame}>
+          <View style={styles.dialog}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text role="heading" aria-level={2} style={typography.title}>
+                {title}
+              </Text>
+              {message !== undefined && <Text style={typography.detail}>{message}</Text>}
+              {children}
+            </ScrollView>
+          </View>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  frame: { ...layout.centred, flex: 1, padding: spacing.lg },
+  dialog: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 340,
+    borderRadius: radii.xxl,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+});

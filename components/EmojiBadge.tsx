@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, Text, View, type ViewStyle } from "react-native";
+
+import { colors, layout, radii } from "@/constants/theme";
+
+interface EmojiBadgeProps {
+  emoji: string;
+  size: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function EmojiBadge({ emoji, size, style }: EmojiBadgeProps): ReactNode {
+  return (
+    <View aria-hidden style={[styles.badge, { width: size, height: size }, style]}>
+      <Text allowFontScaling={false} style={{ fontSize: size / 2, color: colors.text }}>
+        {emoji}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    ...layout.centred,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.tint,
+  },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import { colors, layout, radii, spacing, typography } from "@/constants/theme";
+
+import Icon from "./Icon";
+import Tappable from "./Tappable";
+
+export interface ListRowProps {
+  leading: ReactNode;
+  title: string;
+  detail?: string;
+  detailColor?: string;
+  /** Makes the whole row a button, with a chevron. */
+  onPress?: () => void;
+  trailing?: ReactNode;
+  /** For a row that stands alone, outside a card. */
+  outlined?: boolean;
+}
+
+export default function ListRow({
+  leading,
+  title,
+  detail,
+  detailColor = colors.textSecondary,
+  onPress,
+  trailing,
+  outlined,
+}: ListRowProps): ReactNode {
+  const style = [styles.row, outlined && styles.outlined];
+  const content = (
+    <>
+      {leading}
+      <View style={layout.fill}>
+        <Text style={typography.heading}>{title}</Text>
+        {detail !== undefined && (
+          <Text style={[typography.detail, { color: detailColor }]}>{detail}</Text>
+        )}
+      </View>
+      {onPress ? <Icon name="chevron-right" color={colors.textSecondary} /> : trailing}
+    </>
+  );
+
+  return onPress ? (
+    <Tappable aria-label={title} accessibilityHint={detail} onPress={onPress} style={style}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    ...layout.row,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  outlined: {
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+});

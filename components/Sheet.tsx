@@ -1,0 +1,103 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type ReactNode, useRef } from "react";
+import { Modal, Pressable, StyleSheet, Text, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, layout, radii, spacing, typography } from "@/constants/theme";
+import { commonText } from "@/locales/en/common";
+
+import IconButton from "./IconButton";
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Open for as long as it is rendered. The modal supplies Android's back and the focus trap; it is
+ * a window of its own, so gestures need their own root inside it.
+ */
+export default function Sheet({ title, onClose, onBack, children }: SheetProps): ReactNode {
+  const sheet = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const slideAway = (): void => sheet.current?.close();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onBack ?? onClose}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={slideAway}
+          style={[StyleSheet.absoluteFill, styles.outside]}
+        />
+        <View style={styles.column}>
+          <BottomSheet
+            ref={sheet}
+            enablePanDownToClose
+            maxDynamicContentSize={height - insets.top - spacing.huge}
+            onClose={onClose}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={null}
+            handleComponent={Handle}
+            style={styles.sheet}
+          >
+            <BottomSheetScrollView
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.xl },
+              ]}
+            >
+              <View style={layout.row}>
+                {onBack && (
+                  <IconButton bare icon="chevron-left" label={commonText.back} onPress={onBack} />
+                )}
+                <Text role="heading" aria-level={2} style={[typography.title, layout.fill]}>
+                  {title}
+                </Text>
+                <IconButton bare icon="x" label={commonText.close} onPress={slideAway} />
+              </View>
+              {children}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Handle(): ReactNode {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  outside: { outlineWidth: 0, outlineStyle: "solid" },
+  column: { ...layout.column, flex: 1, pointerEvents: "box-none" },
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginTop: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.hairline,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,34 @@
+import { type DrawResult, RESULTS_KEPT } from "@/lib/groups";
+
+import type { Sql } from "./database";
+
+const COLUMNS = "id, groupId, optionId, labelSnapshot, mode, drawnAt";
+
+/** Newest first, by the order of drawing, which a change of the clock cannot upset. */
+export function resultsOf(sql: Sql, groupId: string): Promise<DrawResult[]> {
+  return sql.getAllAsync(
+    `SELECT ${COLUMNS} FROM results WHERE groupId = ? ORDER BY sequence DESC`,
+    groupId,
+  );
+}
+
+export async function insertResult(sql: Sql, result: DrawResult): Promise<void> {
+  const { id, groupId, optionId, labelSnapshot, mode, drawnAt } = result;
+  await sql.runAsync(`INSERT INTO results (${COLUMNS}) VALUES (?, ?, ?, ?, ?, ?)`, [
+    id,
+    groupId,
+    optionId,
+    labelSnapshot,
+    mode,
+    drawnAt,
+  ]);
+  await sql.runAsync(
+    `DELETE FROM results WHERE sequence IN
+       (SELECT sequence FROM results WHERE groupId = ? ORDER BY sequence DESC LIMIT -1 OFFSET ?)`,
+    [groupId, RESULTS_KEPT],
+  );
+}
+
+export async function deleteResults(sql: Sql, groupId: string): Promise<void> {
+  await sql.runAsync("DELETE FROM results WHERE groupId = ?", groupId);
+}

@@ -1,0 +1,23 @@
+export const counted = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? "" : "s"}`;
+
+export const commonText = {
+  appName: "Random Choice Wheel",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  tryAgain: "Try again",
+  askAi: "Ask AI",
+  writeFailed: "Couldn't save that on this device. Check its free space. Nothing else was changed.",
+  readFailed: "Couldn't read your groups. They are still on this device.",
+};
+
+export const failureText = {
+  openTitle: "Couldn't open your groups",
+  crashTitle: "Something went wrong",
+  storage: "Nothing was deleted. Check that the device has free space, then try again.",
+  newerData: "They were saved by a newer version of the app. Update the app to open them.",
+  otherTab: "The app is open in another tab. Close that tab, then try again.",
+  insecurePage: "Browsers only give storage to secure pages. Open the app on https or localhost.",
+  crash: "Your saved groups are safe.",
+};

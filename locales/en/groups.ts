@@ -1,0 +1,18 @@
+export const groupsText = {
+  switcher: "Groups",
+  newGroup: "New group",
+  blank: "Blank",
+  blankDetail: "Type your own options",
+  fromTemplate: "From template",
+  fromTemplateDetail: "Coin, dice, dinner and more",
+  askAiDetail: "Name a topic, get a list",
+  more: "More actions",
+  edit: "Edit",
+  duplicate: "Duplicate",
+  copySuffix: " copy",
+  moveLeft: "Move left",
+  moveRight: "Move right",
+  delete: "Delete",
+  deleteTitle: (name: string) => `Delete “${name}”?`,
+  deleteDetail: "Its options and results go with it. This can't be undone.",
+};
