@@ -1,0 +1,70 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  useIsFocused,
+} from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { Platform } from "react-native";
+import { enableScreens } from "react-native-screens";
+
+import { colors } from "@/constants/theme";
+import { useSyncSchedule } from "@/hooks/useSyncSchedule";
+import { commonText } from "@/locales/en/common";
+
+import DrawScreen from "./draw";
+import EditorScreen from "./editor";
+import GroupBar from "./group-bar";
+import type { Routes } from "./routes";
+import SettingsScreen from "./settings";
+import SuggestionsScreen from "./suggestions";
+
+// Already the default on phones. It takes covered screens out of the tab order.
+if (Platform.OS === "web") enableScreens();
+
+const Tabs = createBottomTabNavigator<Routes>();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+
+/** Addresses give the browser's Back its meaning. Phones take no links. */
+const LINKING: LinkingOptions<Routes> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  config: { screens: { Draw: "", Editor: "edit", Suggestions: "ask", Settings: "settings" } },
+};
+
+const TITLE = { formatter: () => commonText.appName };
+
+/** Tabs stay mounted once visited, and would show the last visit's state. */
+function WhileFocused({ children }: { children: ReactNode }): ReactNode {
+  return useIsFocused() && children;
+}
+
+const freshOnEachVisit = ({ children }: { children: ReactNode }): ReactElement => (
+  <WhileFocused>{children}</WhileFocused>
+);
+
+const groupBar = ({ state, navigation }: BottomTabBarProps): ReactNode =>
+  state.index === 0 && <GroupBar navigation={navigation} />;
+
+export default function Navigator(): ReactNode {
+  useSyncSchedule();
+
+  return (
+    <NavigationContainer theme={THEME} linking={LINKING} documentTitle={TITLE}>
+      <Tabs.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        tabBar={groupBar}
+      >
+        <Tabs.Screen name="Draw" component={DrawScreen} />
+        <Tabs.Group screenLayout={freshOnEachVisit}>
+          <Tabs.Screen name="Editor" component={EditorScreen} />
+          <Tabs.Screen name="Suggestions" component={SuggestionsScreen} />
+          <Tabs.Screen name="Settings" component={SettingsScreen} />
+        </Tabs.Group>
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import Animated, {
+  type DerivedValue,
+  useAnimatedProps,
+  useAnimatedStyle,
+} from "react-native-reanimated";
+
+import { colors } from "@/constants/theme";
+import type { FittedLabel } from "@/lib/draw/label-fit";
+
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
+
+export interface ReelTextProps {
+  content: DerivedValue<FittedLabel & { text: string }>;
+}
+
+/** A read-only field, because that is the only text that the UI thread can change by itself. */
+export default function ReelText({ content }: ReelTextProps): ReactNode {
+  const textProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
+    const text = content.get().lines.join("\n");
+    return { text, defaultValue: text };
+  });
+  const size = useAnimatedStyle(() => ({
+    fontSize: content.get().fontSize,
+    height: content.get().height + 2,
+  }));
+
+  return (
+    <AnimatedTextInput
+      readOnly
+      multiline
+      scrollEnabled={false}
+      allowFontScaling={false}
+      animatedProps={textProps}
+      style={[styles.text, size]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {
+    padding: 0,
+    paddingTop: 0,
+    includeFontPadding: false,
+    fontWeight: "700",
+    textAlign: "center",
+    textAlignVertical: "center",
+    color: colors.navy,
+  },
+});

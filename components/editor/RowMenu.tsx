@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+
+import Button from "@/components/Button";
+import Dialog from "@/components/Dialog";
+import { useAnnouncement } from "@/components/useAnnouncement";
+import { commonText } from "@/locales/en/common";
+import { editorText } from "@/locales/en/editor";
+
+interface RowMenuProps {
+  index: number;
+  rowCount: number;
+  onMove: (from: number, to: number) => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+/** Stays open after a move, so that a row can be taken several places. */
+export default function RowMenu({
+  index,
+  rowCount,
+  onMove,
+  onDelete,
+  onClose,
+}: RowMenuProps): ReactNode {
+  const title = editorText.rowPlace(index + 1, rowCount);
+  useAnnouncement(title);
+
+  return (
+    <Dialog title={title} onDismiss={onClose}>
+      <Button
+        label={editorText.moveUp}
+        icon="arrow-up"
+        variant="secondary"
+        disabled={index === 0}
+        onPress={() => onMove(index, index - 1)}
+      />
+      <Button
+        label={editorText.moveDown}
+        icon="arrow-down"
+        variant="secondary"
+        disabled={index === rowCount - 1}
+        onPress={() => onMove(index, index + 1)}
+      />
+      <Button label={editorText.delete} icon="trash-2" variant="danger" onPress={onDelete} />
+      <Button label={commonText.close} variant="plain" onPress={onClose} />
+    </Dialog>
+  );
+}

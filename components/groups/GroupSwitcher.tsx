@@ -1,0 +1,79 @@
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import IconButton from "@/components/IconButton";
+import { useIsShortScreen } from "@/components/useIsShortScreen";
+import { colors, layout, spacing } from "@/constants/theme";
+import { groupsText } from "@/locales/en/groups";
+import type { Group } from "@/protocol/records";
+
+import GroupChip from "./GroupChip";
+
+interface GroupSwitcherProps {
+  groups: Group[];
+  selectedId: string | undefined;
+  onSelect: (group: Group) => void;
+  onOpenMenu: (group: Group) => void;
+  onAdd: () => void;
+}
+
+/** The "+" follows the last chip, and stays in reach once the chips overflow. */
+export default function GroupSwitcher({
+  groups,
+  selectedId,
+  onSelect,
+  onOpenMenu,
+  onAdd,
+}: GroupSwitcherProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isShort = useIsShortScreen();
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const chips = useRef<ComponentRef<typeof View>>(null);
+  const selectedChip = useRef<ComponentRef<typeof View>>(null);
+  const [width, setWidth] = useState(0);
+
+  useEffect(() => {
+    if (!chips.current) return;
+    selectedChip.current?.measureLayout(chips.current, (x, _y, chipWidth) =>
+      scroller.current?.scrollTo({ x: Math.max(0, x - (width - chipWidth) / 2) }),
+    );
+  }, [selectedId, groups, width]);
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.row, { height: isShort ? 56 : 72 }]}>
+        <ScrollView
+          ref={scroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.scroller}
+        >
+          {groups.length > 0 && (
+            <View ref={chips} role="tablist" aria-label={groupsText.switcher} style={styles.chips}>
+              {groups.map((group) => (
+                <GroupChip
+                  key={group.id}
+                  ref={group.id === selectedId ? selectedChip : undefined}
+                  group={group}
+                  isSelected={group.id === selectedId}
+                  onSelect={onSelect}
+                  onOpenMenu={onOpenMenu}
+                />
+              ))}
+            </View>
+          )}
+        </ScrollView>
+        <IconButton icon="plus" label={groupsText.newGroup} onPress={onAdd} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.bar },
+  row: { ...layout.column, ...layout.row, gap: spacing.sm, paddingRight: spacing.lg },
+  scroller: { flexGrow: 0, minWidth: spacing.sm },
+  chips: { ...layout.row, gap: spacing.sm, paddingLeft: spacing.lg },
+});

@@ -1,0 +1,47 @@
+import { createHash } from "node:crypto";
+import { existsSync, globSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+
+import { ROOT, runExpo } from "./project";
+
+const WEB = join(ROOT, "dist/web");
+const STAMP = join(ROOT, "dist/web.stamp");
+const SOURCES = [
+  "{app,assets,components,constants,db,hooks,lib,locales,protocol,services,store}/**",
+  "{index.ts,app.json,package.json,package-lock.json,babel.config.js,metro.config.js}",
+  ".env*",
+];
+
+const filesIn = (folder: string, patterns: string[]): string[] =>
+  globSync(patterns, { cwd: folder })
+    .map((name) => join(folder, name))
+    .filter((path) => statSync(path).isFile())
+    .sort();
+
+const digest = (parts: (string | Buffer)[]): string =>
+  parts.reduce((hash, part) => hash.update(part), createHash("sha256")).digest("hex");
+
+function compress(path: string): void {
+  const content = readFileSync(path);
+  writeFileSync(`${path}.gz`, gzipSync(content, { level: 9 }));
+  writeFileSync(
+    `${path}.br`,
+    brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+}
+
+const publicSettings = Object.entries(process.env).filter(([name]) =>
+  name.startsWith("EXPO_PUBLIC_"),
+);
+const sources = filesIn(ROOT, SOURCES).filter((path) => !/\.test\.tsx?$/.test(path));
+const stamp = digest([
+  JSON.stringify(publicSettings),
+  ...sources.map((path) => readFileSync(path)),
+]);
+
+if (!existsSync(STAMP) || !existsSync(WEB) || readFileSync(STAMP, "utf8") !== stamp) {
+  runExpo("export", "--platform", "web", "--output-dir", WEB);
+  filesIn(WEB, ["**/*.{js,html,wasm,ttf}"]).forEach(compress);
+  writeFileSync(STAMP, stamp);
+}

@@ -1,0 +1,15 @@
+import { execFileSync } from "node:child_process";
+import { resolve } from "node:path";
+
+export const ROOT = resolve(__dirname, "..");
+
+export const EXPO_CLI = require.resolve("expo/bin/cli");
+
+/** Runs an Expo command that needs no network, and lets it report nothing. */
+export function runExpo(...args: string[]): void {
+  execFileSync(process.execPath, [EXPO_CLI, ...args], {
+    cwd: ROOT,
+    stdio: "inherit",
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
+  });
+}
