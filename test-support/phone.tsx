@@ -1,0 +1,80 @@
+import { DatabaseSync } from "node:sqlite";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import Root from "@/app/root";
+import { deviceDatabase, openDeviceDatabase } from "@/db/device-database";
+import { insertGroup } from "@/db/groups";
+import { newId } from "@/services/random.service";
+import { closeDraft } from "@/store/draft.store";
+import { useLaunchStore } from "@/store/launch.store";
+import { closeNewGroupSheet } from "@/store/new-group-sheet.store";
+import { useRemovedStore } from "@/store/results.store";
+
+import { device } from "./device";
+import { disk } from "./expo-sqlite";
+
+const FRAME_MS = 16;
+const appStateListeners = new Set<(state: string) => void>();
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  disk.file = new DatabaseSync(":memory:");
+  await AsyncStorage.clear();
+  Object.assign(device, { sounds: [], haptics: [], faults: { sound: false, haptics: false } });
+  AppState.currentState = "active";
+  jest.mocked(AppState.addEventListener).mockImplementation((_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+afterEach(() => jest.runOnlyPendingTimers());
+
+/** Lets time pass, frame by frame. */
+export const pass = (ms = FRAME_MS) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Stores groups and settings, as an earlier run of the app would have. */
+export async function install({ groups = [], settings = {} }) {
+  await AsyncStorage.setItem("settings", JSON.stringify(settings));
+  await openDeviceDatabase();
+  for (const group of groups) {
+    await deviceDatabase().write((sql) => insertGroup(sql, { emoji: "🎯", ...group }, newId));
+  }
+}
+
+/** Renders the whole app, as from a cold start. */
+export async function launch() {
+  closeDraft();
+  closeNewGroupSheet();
+  useRemovedStore.setState(useRemovedStore.getInitialState());
+  useLaunchStore.setState(useLaunchStore.getInitialState());
+  await render(<Root />);
+  await pass();
+  const surface = screen.queryByRole("img");
+  if (!surface) return;
+  await fireEvent(surface, "layout", { nativeEvent: { layout: { width: 358, height: 360 } } });
+  await pass();
+}
+
+export async function press(name: string | RegExp, role = "button") {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await pass();
+}
+
+export const type = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
+export const moveApp = (state: "active" | "background") =>
+  act(async () => {
+    AppState.currentState = state;
+    appStateListeners.forEach((listener) => listener(state));
+  });
+
+export const query = (sql: string) =>
+  disk.file
+    .prepare(sql)
+    .all()
+    .map((row) => ({ ...row }));
