@@ -3,18 +3,19 @@ import { mergePulled } from "@/protocol/merge";
 import type { SyncedRecord } from "@/protocol/records";
 
 import type { Database, Sql } from "./database";
+import { deleteResults } from "./results";
 import { groupsTable, optionsTable, type Table } from "./tables";
 
 async function mergeInto<T extends SyncedRecord>(
   table: Table<T>,
   sql: Sql,
   pulled: T[],
-): Promise<number> {
+): Promise<T[]> {
   const ids = pulled.map(({ id }) => id);
   const local = new Map((await table.byIds(sql, ids)).map((record) => [record.id, record]));
   const changed = pulled.flatMap((record) => mergePulled(record, local.get(record.id)) ?? []);
   await table.put(sql, changed);
-  return changed.length;
+  return changed;
 }
 
 export function replicaOf(database: Database): Replica {
@@ -45,7 +46,8 @@ export function replicaOf(database: Database): Replica {
       database.write(async (sql) => {
         const changedGroups = await mergeInto(groupsTable, sql, groups);
         const changedOptions = await mergeInto(optionsTable, sql, options);
-        return changedGroups + changedOptions > 0;
+        for (const { id, deleted } of changedGroups) if (deleted) await deleteResults(sql, id);
+        return changedGroups.length + changedOptions.length > 0;
       }),
   };
 }

@@ -1,12 +1,17 @@
 import { HttpError } from "@/protocol/http-error";
 import { ERASED } from "@/protocol/sync";
 
-export type Refusal = "erased" | "full" | "refused";
+type Refusal = "erased" | "full" | "refused";
+
+/** The reasons behind "Cloud unavailable". */
+export type Trouble = Refusal | "storageFailed" | "noServer";
 
 /** How a cycle ended. */
-export type SyncOutcome = "synced" | "unreachable" | "storageFailed" | Refusal;
+export type SyncOutcome = "synced" | "unreachable" | Trouble;
 
-/** Only the spec's three statuses are refusals. Anything else may pass, so it is tried again. */
+export type SyncStatus = "off" | "syncing" | "synced" | "waiting" | "unavailable";
+
+/** Only 401, 403 and 507 are refusals. Anything else may pass, so it is tried again. */
 export function outcomeOfFailedCall(error: unknown): Refusal | "unreachable" {
   if (!(error instanceof HttpError)) return "unreachable";
   if (error.status === 507) return "full";
@@ -16,4 +21,15 @@ export function outcomeOfFailedCall(error: unknown): Refusal | "unreachable" {
 
 export function isRefusal(outcome: SyncOutcome | null): outcome is Refusal {
   return outcome === "erased" || outcome === "full" || outcome === "refused";
+}
+
+export function isTrouble(outcome: SyncOutcome | null): outcome is Trouble {
+  return outcome !== null && outcome !== "synced" && outcome !== "unreachable";
+}
+
+export function statusOf(syncOn: boolean, outcome: SyncOutcome | null): SyncStatus {
+  if (!syncOn) return "off";
+  if (outcome === null) return "syncing";
+  if (isTrouble(outcome)) return "unavailable";
+  return outcome === "synced" ? "synced" : "waiting";
 }

@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import { colors, radii, spacing, typography } from "@/constants/theme";
+import { syncText } from "@/locales/en/sync";
+
+import Button from "../Button";
+import FieldError from "../FieldError";
+import { useAnnouncement } from "../useAnnouncement";
+
+interface OwnCodeProps {
+  code: string;
+  /** Resolves to whether the clipboard took it. */
+  onCopy: (code: string) => Promise<boolean>;
+}
+
+/** The outcome of copying shows in place, because a notice would lie under the dialog. */
+export default function OwnCode({ code, onCopy }: OwnCodeProps): ReactNode {
+  const [isCopied, setCopied] = useState<boolean | null>(null);
+  useAnnouncement(isCopied ? syncText.copied : undefined);
+
+  return (
+    <View style={styles.block}>
+      <Text style={typography.label}>{syncText.ownCode}</Text>
+      <Text selectable testID="link-code" style={styles.code}>
+        {code}
+      </Text>
+      <Text style={typography.detail}>{syncText.ownCodeWarning}</Text>
+      <Button
+        variant="secondary"
+        icon={isCopied ? "check" : "copy"}
+        label={isCopied ? syncText.copied : syncText.copy}
+        onPress={async () => setCopied(await onCopy(code))}
+      />
+      {isCopied === false && <FieldError message={syncText.copyFailed} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: spacing.sm },
+  code: {
+    ...typography.heading,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.track,
+    fontVariant: ["tabular-nums"],
+    lineHeight: 24,
+    textAlign: "center",
+  },
+});
