@@ -31,11 +31,15 @@ function digitValue(digit: string): number {
   return offset % 10;
 }
 
+/** A whole number in the digits of any script, or NaN. */
+export const readDigits = (text: string): number =>
+  /^\p{Nd}+$/u.test(text) ? Number(Array.from(text, digitValue).join("")) : NaN;
+
 function placeOf(ordinal: string): number {
   if (ordinal === "🔟") return 10;
   const plain = ordinal.normalize("NFKC").toLowerCase();
   const alphabet = ALPHABETS.find((letters) => letters.includes(plain));
-  return alphabet ? alphabet.indexOf(plain) + 1 : Number(Array.from(plain, digitValue).join(""));
+  return alphabet ? alphabet.indexOf(plain) + 1 : readDigits(plain);
 }
 
 /** What a tidy line would be if it began with a marker. Only `readMarkers` can tell if it does. */

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { colors, radii } from "@/constants/theme";
+import type { SuggestionFailure } from "@/lib/suggestions";
+import { suggestionsText } from "@/locales/en/suggestions";
+
+import Banner from "../Banner";
+import Button from "../Button";
+
+interface FailureBannerProps {
+  failure: SuggestionFailure;
+  onTypeInstead: () => void;
+}
+
+export default function FailureBanner({ failure, onTypeInstead }: FailureBannerProps): ReactNode {
+  return (
+    <Banner message={suggestionsText.failures[failure]}>
+      <Button
+        label={suggestionsText.manualEntry}
+        icon="edit-2"
+        variant="plain"
+        onPress={onTypeInstead}
+        style={styles.button}
+      />
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radii.md, backgroundColor: colors.card },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
+
+import { colors, layout, spacing, typography } from "@/constants/theme";
+import { commonText } from "@/locales/en/common";
+import { suggestionsText } from "@/locales/en/suggestions";
+
+import Button from "../Button";
+import { useAnnouncement } from "../useAnnouncement";
+
+interface WaitingRowProps {
+  onCancel: () => void;
+}
+
+export default function WaitingRow({ onCancel }: WaitingRowProps): ReactNode {
+  useAnnouncement(suggestionsText.waiting);
+  return (
+    <View style={styles.row}>
+      <ActivityIndicator aria-label={suggestionsText.waiting} color={colors.navy} />
+      <Text role="status" style={[typography.body, layout.fill]}>
+        {suggestionsText.waiting}
+      </Text>
+      <Button label={commonText.cancel} variant="plain" onPress={onCancel} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...layout.row, gap: spacing.md, paddingLeft: spacing.sm },
+});

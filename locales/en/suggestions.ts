@@ -1,0 +1,42 @@
+import { LIMITS, MAX_OPTIONS } from "@/protocol/limits";
+
+import { counted } from "./common";
+
+export const suggestionsText = {
+  topic: "Topic",
+  topicPlaceholder: "What are you choosing?",
+  hints: "Hints (optional)",
+  hintsPlaceholder: "two players, under an hour",
+  count: "How many",
+  fewer: "Fewer",
+  more: "More",
+  problems: {
+    topic: `Use ${LIMITS.topic.min} to ${LIMITS.topic.max} characters.`,
+    hints: `Use at most ${LIMITS.hints.max} characters.`,
+    count: `Choose from ${LIMITS.suggestions.min} to ${LIMITS.suggestions.max}.`,
+  },
+  examples: "Try a topic",
+  privacy: "Your topic and hints are sent only when you tap Generate.",
+  generate: "Generate",
+  regenerate: "Regenerate",
+  waiting: "Finding options…",
+  failures: {
+    failed: "Couldn't get suggestions, try again.",
+    offline: "You're offline. Suggestions need a connection.",
+    disabled: "AI suggestions are turned off in this app.",
+    noModel: "No AI model is connected to this app's server.",
+    noSample: "No AI model is connected, so only the example topics have suggestions.",
+  },
+  manualEntry: "Type options yourself",
+  samples: "These are samples from a fixed list. No AI model is connected.",
+  arrived: (count: number) => `${counted(count, "suggestion")}.`,
+  shortList: (count: number, asked: number) => `Found only ${count} of the ${asked} you asked for.`,
+  selected: (count: number, total: number) => `${count} of ${total} selected`,
+  selectAll: "Select all",
+  selectNone: "Select none",
+  inGroup: "Already in group",
+  addSelected: "Add selected",
+  added: (count: number) => `Added ${counted(count, "option")}.`,
+  duplicates: (count: number) => `Skipped ${count} already in the group.`,
+  overflow: (count: number) => `Skipped ${count} over the limit of ${MAX_OPTIONS}.`,
+};

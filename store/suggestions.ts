@@ -1,0 +1,50 @@
+import { insertGroup } from "@/db/groups";
+import { draftOf } from "@/lib/draft";
+import { DEFAULT_EMOJI } from "@/lib/groups";
+import { describeAddition, nameAfter, planAddition } from "@/lib/suggestions";
+import { showNotice } from "@/services/notice.service";
+import { newId } from "@/services/random.service";
+
+import { addRow, appendLabels, openDraft, setName, useDraftStore } from "./draft.store";
+import { commit, selectGroup } from "./groups.store";
+
+function nameIfUnnamed(topic: string): void {
+  if (useDraftStore.getState().draft?.name.trim() === "") setName(nameAfter(topic));
+}
+
+/**
+ * Adds to the editor's draft if one is open, or else makes a new group. Says whether that worked;
+ * `onAdded` also runs when a failed write is retried later, from its notice.
+ */
+export async function addSuggestions(
+  selected: string[],
+  topic: string,
+  onAdded: () => void,
+): Promise<boolean> {
+  const { draft } = useDraftStore.getState();
+  const addition = planAddition(draft ?? draftOf(null), selected);
+  const { labels } = addition;
+  function finish(): void {
+    showNotice(describeAddition(addition));
+    onAdded();
+  }
+
+  if (!draft) {
+    const seed = { name: nameAfter(topic), emoji: DEFAULT_EMOJI, labels };
+    return commit(
+      (sql) => insertGroup(sql, seed, newId),
+      async (groupId) => (await selectGroup(groupId)) && finish(),
+    );
+  }
+  nameIfUnnamed(topic);
+  appendLabels(labels);
+  finish();
+  return true;
+}
+
+/** Readies a draft with a row to type in. */
+export function prepareManualEntry(topic: string): void {
+  if (!useDraftStore.getState().draft) openDraft(null);
+  nameIfUnnamed(topic);
+  addRow();
+}
