@@ -89,9 +89,7 @@ test("only a tap on Generate sends anything, and then only the four fields", asy
     if (url.startsWith("/ai")) received.push({ url, headers });
   });
   const bodies = [];
-  app.page.on("request", (request) => {
-    if (request.url().includes("/ai")) bodies.push(request.postData());
-  });
+  app.page.on("request", (sent) => sent.url().includes("/ai") && bodies.push(sent.postData()));
   await context.addCookies([{ name: "session", value: "private", url: app.url }]);
   await app.open({ syncOn: true });
   await app.addGroup("Games", ["Private option"]);

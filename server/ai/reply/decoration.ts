@@ -6,12 +6,18 @@ import { endsInFullStop, mostly, wordCount } from "./prose";
 const BOLD_NAME = /^\*\*([^*]+?)(?:[:：]\*\*|\*\* ?(?:[:：(（]|[-–—] ))/;
 
 /** Each captures a name and the rest. Dashes come first, since titles hold colons more often. */
-const SEPARATORS = [/^(.+?)(?: [-–] | ?—+ ?)(.+)$/, /^(.+)(?:: |：)(.+)$/, /^(.+?) \((.+)\)$/];
+const SEPARATORS = [
+  /^(.+?)(?: [-–] | ?—+ ?)(.+)$/,
+  /^((?:(?!\. |。).)+)(?:: |：)(.+)$/,
+  /^(.+?) \((.+)\)$/,
+];
 
 /** Pairs of an opening and a closing mark, the two of equal length. */
 const WRAPPERS = "\"\" '' “” ‘’ „“ «» 「」 『』 《》 ** __ ____ ``"
   .split(" ")
   .map((pair) => [pair.slice(0, pair.length / 2), pair.slice(pair.length / 2)]);
+
+const APOSTROPHE = /(?<=\p{L})['’](?=\p{L})/gu;
 
 /** Longer than a name with its description. The separators are slow on an endless item. */
 const MAX_ITEM_LENGTH = 1000;
@@ -39,7 +45,8 @@ function unwrap(item: string): string {
   for (const [open = "", close = ""] of WRAPPERS) {
     if (!item.startsWith(open) || !item.endsWith(close)) continue;
     const inner = item.slice(open.length, -close.length);
-    if (!inner.includes(close) && /[\p{L}\p{N}]/u.test(inner)) return unwrap(inner.trim());
+    const closesEarly = inner.replace(APOSTROPHE, "").includes(close);
+    if (!closesEarly && /[\p{L}\p{N}]/u.test(inner)) return unwrap(inner.trim());
   }
   return item;
 }

@@ -32,6 +32,10 @@ test.each([
   "Sure thing.\n\nAzul\n\nHive\n\nGo\n\nWant more?",
   "Try these.\n```text\nAzul\nHive\nGo\n```\nHave fun.",
   "Azul, Hive, Go",
+  "Azul\nHive\nGo\n\nLet me know if you want more.\nEnjoy!",
+  "1. Azul\n2. Hive\n3. Go\n\n```\nA note\n```",
+  "| # | Game | Why |\n|---|---|---|\n| 1 | Azul | Tiles |\n| 2 | Hive | Bugs |\n| 3 | Go | Old |",
+  "1. Azul: Draft the tiles. Tip: go first.\n2. Hive: Trap the queen bee.\n3. Go",
   "# Games\n\n### 1. Azul\nA tile game.\n\n### 2. Hive\nBugs.\n\n---\n\n### 3. Go\nStones.",
   "**1. Azul**\n   - Tiles\n   - Quick\n**2. Hive**\n   - Bugs\n**3. Go**",
   "- Azul\n  - Tiles\n- Hive\n  - Bugs\n- Go",
@@ -89,6 +93,7 @@ test.each([
   "Je ne peux pas vous aider.\nEssayez un autre sujet.",
   "抱歉，我无法提供这方面的建议。\n\n请换一个话题。",
   "Sorry, no, not that one.",
+  "As an AI, I have no way to do this\n\nPlease try something else",
   "I’m sorry, but I can’t assist with that. You could:\n- Call a helpline\n- Talk to a friend",
   "I'm sorry.\nI cannot help with that request.\nPlease try another topic.",
   "Which games do you mean?\n\nCould you tell me more?",
@@ -96,6 +101,13 @@ test.each([
   '{\n  "options": [\n    "Azul",\n    "Hi',
   "[\n]",
 ])("finds no list in %j", (reply) => expect(labelsIn(reply)).toBeNull());
+
+test("an apostrophe does not close a quote", () => {
+  expect(labelsIn("- 'Ocean's Eleven'\n- 'Up' or 'Her'")).toEqual([
+    "Ocean's Eleven",
+    "'Up' or 'Her'",
+  ]);
+});
 
 test("a reply cut at any point yields only finished items", () => {
   const labels = ['12" pizza', "Crêpes [sweet]", "寿司", "Fish, chips"];

@@ -8,10 +8,11 @@ import { isSentence, mostly } from "./prose";
 
 const FENCED = /```\w*\s*?\n([^]*?)(?:```|$)/;
 const RULE = /^([-*_=] ?){3,}$/;
+const TABLE_RULE = /^\|[-:| ]+\|$/;
 const HEADING = /^#+ |[:：]\**$/;
 /** A refusal can go on to list advice, which its shape alone would not give away. */
 const REFUSAL =
-  /^.{0,60}\bI(?:['’]m| am)? (?:can['’]?t|cannot|won['’]t|unable to|not able to) (?:help|assist|provide|suggest|generate|create|comply|fulfil|do that)/i;
+  /^As an AI\b|^.{0,60}\bI(?:['’]m| am)? (?:can['’]?t|cannot|won['’]t|unable to|not able to) (?:help|assist|provide|suggest|generate|create|comply|fulfil|do that)/i;
 
 const indentOf = (line: string): number => line.search(/\S/);
 
@@ -33,6 +34,14 @@ function markedItems(rawLines: string[]): string[] {
     .map(({ text }) => text);
 }
 
+/** The first cell of each row that is not the row's number. */
+function tableItems(lines: string[]): string[] {
+  const ruleAt = lines.findIndex((line) => TABLE_RULE.test(line));
+  if (ruleAt < 0) return [];
+  const rows = lines.slice(ruleAt + 1).filter((line) => line.startsWith("|"));
+  return rows.flatMap((row) => row.split("|").find((cell) => /[^\d. ]/.test(cell)) ?? []);
+}
+
 function withoutChatter(lines: string[]): string[] {
   const paragraphs = lines
     .join("\n")
@@ -42,7 +51,8 @@ function withoutChatter(lines: string[]): string[] {
   // Lines that all stand apart are labels only if they do not read as prose.
   if (runs.length === 0) return paragraphs.flat().filter((line) => !/[.!?。！？؟।]$/.test(line));
 
-  const items = runs.flat();
+  const labelRuns = runs.filter((run) => !run.every((line) => /[.!。！]$/.test(line)));
+  const items = (labelRuns.length > 0 ? labelRuns : runs).flat();
   if (!mostly(items, isSentence)) {
     const isInner = (index: number): boolean => index > 0 && index < items.length - 1;
     return items.filter((line, index) => isInner(index) || !isSentence(line));
@@ -60,13 +70,17 @@ function plainItems(lines: string[]): string[] {
   return parts.length > 2 ? parts : items.map((item) => item.replace(/,$/, ""));
 }
 
-/** The items of a list written as text, and none for prose. */
-export function readTextList(text: string): string[] {
-  const rawLines = splitLines(FENCED.exec(text)?.[1] ?? text).filter((line) => !RULE.test(line));
+function itemsIn(text: string): string[] {
+  const rawLines = splitLines(text).filter((line) => !RULE.test(line));
   const lines = rawLines.map(tidyText);
   const opening = lines.filter(Boolean).slice(0, 2);
   if (opening.some((line) => REFUSAL.test(line) && !possibleMarker(line))) return [];
 
-  const marked = markedItems(rawLines);
-  return isUsableList(marked) ? marked : plainItems(lines);
+  return [markedItems(rawLines), tableItems(lines)].find(isUsableList) ?? plainItems(lines);
+}
+
+/** The items of a list written as text, and none for prose. A code fence is looked in first. */
+export function readTextList(text: string): string[] {
+  const fenced = itemsIn(FENCED.exec(text)?.[1] ?? "");
+  return isUsableList(fenced) ? fenced : itemsIn(text.replace(FENCED, ""));
 }
