@@ -28,7 +28,7 @@ interface DrawStageProps {
 export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNode {
   const { group, options } = current;
   const { mode, motion, isDrawing, winner, draw, removeAndDraw } = useDraw(current);
-  const { position, rest, flick, grip } = motion;
+  const { position, rest, spin, crossing, grip } = motion;
   const isShort = useIsShortScreen();
   const labels = useMemo(() => options.map(({ label }) => label), [options]);
   const selectMode = useCallback(
@@ -36,7 +36,13 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
     [group.id],
   );
   const canDraw = options.length >= MIN_DRAW_OPTIONS;
-  const surface = { labels, winner, position, controls: { enabled: canDraw, grip, onTap: draw } };
+  const surface = {
+    labels,
+    winner,
+    position,
+    spin,
+    controls: { enabled: canDraw, grip, onTap: draw },
+  };
 
   return (
     <Page contentContainerStyle={isShort ? styles.shortPage : styles.page}>
@@ -44,7 +50,7 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
       <SurfaceFrame description={drawText.describeSurface(drawText.surface[mode], labels)}>
         {(size) =>
           mode === "wheel" ? (
-            <Wheel {...surface} {...size} emoji={group.emoji} rest={rest} flick={flick} />
+            <Wheel {...surface} {...size} emoji={group.emoji} rest={rest} crossing={crossing} />
           ) : (
             <Reel {...surface} {...size} />
           )

@@ -1,5 +1,7 @@
 import type { ComponentRef, ReactNode, Ref } from "react";
 import {
+  type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -17,10 +19,22 @@ export interface TappableProps extends Omit<PressableProps, "style"> {
 
 /** The base of every control: large enough for a thumb, and dimmed while pressed. */
 export default function Tappable({ style, ...props }: TappableProps): ReactNode {
+  // In a browser, Space presses only buttons by itself; radios, tabs and checkboxes need it too.
+  const spaceKey = Platform.select<object>({
+    web: {
+      onKeyDown(event: GestureResponderEvent & { key: string }) {
+        if (event.key !== " " || !props.role || props.disabled) return;
+        event.preventDefault();
+        props.onPress?.(event);
+      },
+    },
+  });
+
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...spaceKey}
       {...props}
     />
   );

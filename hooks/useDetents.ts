@@ -1,28 +1,20 @@
-import {
-  type SharedValue,
-  useAnimatedReaction,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { type SharedValue, useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { easeOut, stepAt } from "@/lib/draw/motion";
-import { type Detent, isTickDue, tickStrength } from "@/lib/draw/ticks";
+import { type Spin, stepAt } from "@/lib/draw/motion";
+import { type Crossing, type Detent, isTickDue, tickStrength } from "@/lib/draw/ticks";
 import { cueTick } from "@/store/cues";
-
-const FLICK_MS = 120;
 
 interface Detents {
   /** Set it to tick for a movement. While it is null, the position moves in silence. */
   detent: SharedValue<Detent | null>;
-  /** The pointer's deflection, from -1 to 1, signed like the movement. */
-  flick: SharedValue<number>;
+  crossing: SharedValue<Crossing | null>;
 }
 
 /** Watches the position on the UI thread, and ticks as boundaries pass. */
-export function useDetents(position: SharedValue<number>): Detents {
+export function useDetents(position: SharedValue<number>, spin: SharedValue<Spin | null>): Detents {
   const detent = useSharedValue<Detent | null>(null);
-  const flick = useSharedValue(0);
+  const crossing = useSharedValue<Crossing | null>(null);
 
   useAnimatedReaction(
     () => position.get(),
@@ -34,11 +26,10 @@ export function useDetents(position: SharedValue<number>): Detents {
       if (!isTickDue(last, step, now)) return;
 
       detent.set({ ...last, step, tickedAt: now });
-      scheduleOnRN(cueTick, tickStrength(last, current, now), now);
-      flick.set(Math.sign(step - last.step));
-      flick.set(withTiming(0, { duration: FLICK_MS, easing: easeOut }));
+      scheduleOnRN(cueTick, tickStrength(last, spin.get(), current, now), now);
+      crossing.set({ direction: Math.sign(step - last.step) });
     },
   );
 
-  return { detent, flick };
+  return { detent, crossing };
 }

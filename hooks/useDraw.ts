@@ -58,7 +58,10 @@ export function useDraw(current: OpenGroup): Draw {
 
     const seconds = useSettingsStore.getState().spinSeconds;
     const heading = direction ?? USUAL_DIRECTION[result.mode];
-    motion.spin({ mode: result.mode, count, winner: index, direction: heading, seconds }, stop);
+    motion.startSpin(
+      { mode: result.mode, count, winner: index, direction: heading, seconds },
+      stop,
+    );
   }
 
   // Frames stop in the background, so a spin that is left ends at once, without its cue.

@@ -15,10 +15,12 @@ import {
   nearestEquivalent,
   planSpin,
   restingPosition,
+  type Spin,
   type SpinRequest,
   type Standstill,
   stepAt,
 } from "@/lib/draw/motion";
+import type { Crossing } from "@/lib/draw/ticks";
 import { secureBytes } from "@/services/random.service";
 
 import { useDetents } from "./useDetents";
@@ -31,9 +33,11 @@ export interface SurfaceMotion {
   position: SharedValue<number>;
   /** Where the surface rests, or is about to. Labels are turned upright for it. */
   rest: SharedValue<number>;
-  flick: SharedValue<number>;
+  /** The spin in progress. */
+  spin: SharedValue<Spin | null>;
+  crossing: SharedValue<Crossing | null>;
   grip: Grip;
-  spin: (request: SpinRequest, onStop: () => void) => void;
+  startSpin: (request: SpinRequest, onStop: () => void) => void;
 }
 
 /** Moves the wheel or reel on the UI thread, and keeps it on the winner whenever it is still. */
@@ -45,40 +49,43 @@ export function useSurfaceMotion(
   const { mode, count, winner } = standstill;
   const position = useSharedValue(restingPosition(0, standstill));
   const rest = useSharedValue(restingPosition(0, standstill));
-  const { detent, flick } = useDetents(position);
+  const spin = useSharedValue<Spin | null>(null);
+  const { detent, crossing } = useDetents(position, spin);
 
   useLayoutEffect(() => {
     if (!isStill) return;
     const resting = restingPosition(position.get(), { mode, count, winner });
     detent.set(null);
+    spin.set(null);
+    crossing.set(null);
     position.set(resting);
     rest.set(resting);
-  }, [mode, count, winner, isStill, position, rest, detent]);
+  }, [mode, count, winner, isStill, position, rest, spin, detent, crossing]);
 
   const grip = useMemo<Grip>(
     () => ({
       take() {
         "worklet";
-        if (detent.get()?.spin) return;
-        detent.set({ count, spin: null, step: stepAt(position.get(), count), tickedAt: 0 });
+        if (spin.get()) return;
+        detent.set({ count, step: stepAt(position.get(), count), tickedAt: 0 });
       },
       moveBy(turns) {
         "worklet";
-        if (detent.get()?.spin === null) position.set(position.get() + turns);
+        if (detent.get() && !spin.get()) position.set(position.get() + turns);
       },
       release(direction) {
         "worklet";
-        if (detent.get()?.spin !== null) return;
+        if (!detent.get() || spin.get()) return;
         if (direction) return scheduleOnRN(onFlick, direction);
         const home = nearestEquivalent(rest.get(), position.get());
         position.set(withTiming(home, { duration: RETURN_MS, easing: easeOut }));
       },
     }),
-    [count, onFlick, position, rest, detent],
+    [count, onFlick, position, rest, spin, detent],
   );
 
-  function spin(request: SpinRequest, onStop: () => void): void {
-    const plan = planSpin(position.get(), request, secureBytes);
+  function startSpin(request: SpinRequest, onStop: () => void): void {
+    const plan = planSpin(position.get(), request, secureBytes, performance.now());
     const timing = {
       duration: plan.seconds * 1000,
       easing: easeOut,
@@ -86,13 +93,13 @@ export function useSurfaceMotion(
     };
     detent.set({
       count: request.count,
-      spin: plan,
       step: stepAt(plan.from, request.count),
       tickedAt: 0,
     });
+    spin.set(plan);
     position.set(withTiming(plan.to, timing, () => scheduleOnRN(onStop)));
     rest.set(withDelay(TURN_LABELS_AFTER_MS, withTiming(plan.to, { duration: 0 })));
   }
 
-  return { position, rest, flick, grip, spin };
+  return { position, rest, spin, crossing, grip, startSpin };
 }

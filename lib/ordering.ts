@@ -38,7 +38,7 @@ export function placeInOrder<T extends Placeable>(items: T[]): (T & Placed)[] {
 
   for (const [index, item] of items.entries()) {
     const distance = items.slice(index).findIndex(({ id }) => kept.has(id));
-    const next = kept.get(items[index + distance]?.id ?? "");
+    const next = distance < 0 ? undefined : items[index + distance]?.sortIndex;
     const previous = placed.at(-1)?.sortIndex;
     const sortIndex = kept.get(item.id) ?? indexBetween(previous, next, distance);
     if (sortIndex === null) return items.map((each, at) => ({ ...each, sortIndex: at * GAP }));

@@ -2,7 +2,8 @@ import { DatabaseSync } from "node:sqlite";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AccessibilityInfo, AppState } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import Root from "@/app/root";
 import { deviceDatabase, openDeviceDatabase } from "@/db/device-database";
@@ -72,6 +73,18 @@ export const moveApp = (state: "active" | "background") =>
     AppState.currentState = state;
     appStateListeners.forEach((listener) => listener(state));
   });
+
+export const reduceMotion = (isOn: boolean) =>
+  act(async () => {
+    const { calls } = jest.mocked(AccessibilityInfo.addEventListener).mock;
+    calls.findLast(([event]) => event === "reduceMotionChanged")[1](isOn);
+  });
+
+/** Plays a pan gesture through the given touches, and lifts the finger at the last. */
+export async function drag(testID: string, touches: object[]) {
+  await act(async () => fireGestureHandler(getByGestureTestId(testID), [{}, {}, ...touches]));
+  await pass();
+}
 
 export const query = (sql: string) =>
   disk.file

@@ -1,13 +1,14 @@
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PanGestureActiveEvent } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
+import { useDerivedValue } from "react-native-reanimated";
 
-import { colors, layout, radii, shadows, spacing } from "@/constants/theme";
+import { colors, layout, radii, spacing } from "@/constants/theme";
 import { stepAt } from "@/lib/draw/motion";
 import { fitCellLabel, reelLayout } from "@/lib/draw/reel";
 
-import { movingLayer } from "./moving-layer";
+import MovingView from "./MovingView";
+import { ownLayer } from "./own-layer";
 import ReelCell from "./ReelCell";
 import ReelFade from "./ReelFade";
 import SpinGestures from "./SpinGestures";
@@ -19,6 +20,7 @@ export default function Reel({
   width,
   height,
   position,
+  spin,
   controls,
 }: SurfaceProps): ReactNode {
   const { fontScale } = useWindowDimensions();
@@ -32,9 +34,6 @@ export default function Reel({
     [labels, textWidth, cellHeight, fontScale],
   );
   const middleStep = useDerivedValue(() => stepAt(position.get(), count));
-  const scroll = useAnimatedStyle(() => ({
-    transform: [{ translateY: -position.get() * turnHeight }],
-  }));
   const travelOf = ({ changeY }: PanGestureActiveEvent): number => {
     "worklet";
     return -changeY / turnHeight;
@@ -55,9 +54,13 @@ export default function Reel({
         testID="reel-highlight"
         style={[styles.highlight, { height: cellHeight }, winner !== null && styles.won]}
       />
-      <Animated.View
+      <MovingView
+        position={position}
+        spin={spin}
+        movement="translateY"
+        perTurn={-turnHeight}
         testID="reel"
-        style={[styles.strip, { width: textWidth, height: cellHeight }, movingLayer, scroll]}
+        style={[styles.strip, { width: textWidth, height: cellHeight }, ownLayer]}
       >
         {Array.from({ length: slotCount }, (_, slot) => (
           <ReelCell
@@ -69,7 +72,7 @@ export default function Reel({
             middleStep={middleStep}
           />
         ))}
-      </Animated.View>
+      </MovingView>
       <ReelFade width={width} height={height} cellHeight={cellHeight} />
     </SpinGestures>
   );
@@ -78,9 +81,10 @@ export default function Reel({
 const styles = StyleSheet.create({
   window: {
     ...layout.centred,
-    ...shadows.card,
     overflow: "hidden",
     borderRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: colors.track,
     backgroundColor: colors.card,
   },
   highlight: {

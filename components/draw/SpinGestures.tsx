@@ -42,6 +42,7 @@ export default function SpinGestures({
 }: SpinGesturesProps): ReactNode {
   const { take, moveBy, release } = grip;
   const pan = usePanGesture({
+    testID: "spin",
     enabled,
     minDistance: DRAG_DISTANCE,
     onActivate: () => take(),

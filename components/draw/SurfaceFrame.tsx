@@ -27,9 +27,14 @@ export default function SurfaceFrame({ description, children }: SurfaceFrameProp
       }}
       style={[layout.fill, { minHeight: MIN_HEIGHT * Math.min(1.7, fontScale) }]}
     >
-      <View aria-hidden style={[StyleSheet.absoluteFill, layout.centred]}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
         {size && children({ width: size.width, height: size.height })}
       </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The corners of the turning wheel's box would otherwise make the page scrollable.
+  clip: { ...layout.centred, overflow: "hidden" },
+});

@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { PanGestureActiveEvent } from "react-native-gesture-handler";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import type { SharedValue } from "react-native-reanimated";
 
 import EmojiBadge from "@/components/EmojiBadge";
 import { colors, layout } from "@/constants/theme";
+import type { Crossing } from "@/lib/draw/ticks";
 import { hubRadius, wheelSpeed, wheelTravel } from "@/lib/draw/wheel";
 
-import { movingLayer } from "./moving-layer";
+import MovingView from "./MovingView";
+import { ownLayer } from "./own-layer";
 import SpinGestures from "./SpinGestures";
 import type { SurfaceProps } from "./surface";
 import WheelFace, { RIM_WIDTH } from "./WheelFace";
@@ -18,7 +20,7 @@ import WinnerSpotlight from "./WinnerSpotlight";
 interface WheelProps extends SurfaceProps {
   emoji: string;
   rest: SharedValue<number>;
-  flick: SharedValue<number>;
+  crossing: SharedValue<Crossing | null>;
 }
 
 export default function Wheel({
@@ -29,7 +31,8 @@ export default function Wheel({
   height,
   position,
   rest,
-  flick,
+  spin,
+  crossing,
   controls,
 }: WheelProps): ReactNode {
   const centre = Math.floor(Math.min(width, height - POINTER_OVERHANG) / 2);
@@ -37,9 +40,6 @@ export default function Wheel({
   const radius = centre - RIM_WIDTH;
   const count = labels.length;
 
-  const rotation = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-360 * position.get()}deg` }],
-  }));
   const travelOf = ({ x, y, changeX, changeY }: PanGestureActiveEvent): number => {
     "worklet";
     return wheelTravel(x - centre, y - centre, changeX, changeY);
@@ -56,7 +56,14 @@ export default function Wheel({
       speedOf={speedOf}
       style={{ ...styles.frame, width: size, height: size }}
     >
-      <Animated.View testID="wheel" style={[layout.centred, movingLayer, rotation]}>
+      <MovingView
+        testID="wheel"
+        position={position}
+        spin={spin}
+        movement="rotate"
+        perTurn={-360}
+        style={[layout.centred, ownLayer]}
+      >
         <WheelFace count={count} size={size} />
         {winner !== null && <WinnerSpotlight winner={winner} count={count} size={size} />}
         {labels.map((label, index) => (
@@ -69,9 +76,9 @@ export default function Wheel({
             rest={rest}
           />
         ))}
-      </Animated.View>
+      </MovingView>
       <EmojiBadge emoji={emoji} size={2 * hubRadius(radius)} style={styles.hub} />
-      <WheelPointer flick={flick} />
+      <WheelPointer crossing={crossing} />
     </SpinGestures>
   );
 }

@@ -1,31 +1,28 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import type { SharedValue } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
 import { colors } from "@/constants/theme";
+import type { Crossing } from "@/lib/draw/ticks";
 import { POINTER_REACH } from "@/lib/draw/wheel";
 
-import { movingLayer } from "./moving-layer";
+import FlickingView from "./FlickingView";
+import { ownLayer } from "./own-layer";
 import { RIM_WIDTH } from "./WheelFace";
 
 const SIZE = 30;
-const FLICK_DEGREES = 24;
 
 /** How far the pointer stands out above the wheel. */
 export const POINTER_OVERHANG = SIZE - RIM_WIDTH - POINTER_REACH;
 
 interface WheelPointerProps {
-  flick: SharedValue<number>;
+  crossing: SharedValue<Crossing | null>;
 }
 
-function WheelPointer({ flick }: WheelPointerProps): ReactNode {
-  const deflection = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${flick.get() * FLICK_DEGREES}deg` }],
-  }));
-
+function WheelPointer({ crossing }: WheelPointerProps): ReactNode {
   return (
-    <Animated.View testID="wheel-pointer" style={[styles.pointer, movingLayer, deflection]}>
+    <FlickingView crossing={crossing} testID="wheel-pointer" style={[styles.pointer, ownLayer]}>
       <Svg width={SIZE} height={SIZE} viewBox="0 0 30 30">
         <Path
           d="M2 2H28L15 28Z"
@@ -35,7 +32,7 @@ function WheelPointer({ flick }: WheelPointerProps): ReactNode {
           strokeLinejoin="round"
         />
       </Svg>
-    </Animated.View>
+    </FlickingView>
   );
 }
 

@@ -9,11 +9,17 @@ const MIN_DELIVERED_GAP_MS = 25;
 
 export type TickStrength = "soft" | "firm";
 
+/** The pointer's swing when a boundary knocks it. */
+export const FLICK = { degrees: 24, durationMs: 120 };
+
+/** A boundary passing. Each one is a new object. */
+export interface Crossing {
+  direction: number;
+}
+
 /** A moving surface, as the UI thread remembers it from its last tick. */
 export interface Detent {
   count: number;
-  /** Null under a finger. */
-  spin: Spin | null;
   step: number;
   tickedAt: number;
 }
@@ -33,11 +39,15 @@ export function plannedRate({ from, to, seconds }: Spin, position: number, count
   return (2 * count * Math.sqrt(Math.abs((to - from) * (to - position)))) / seconds;
 }
 
-export function tickStrength(detent: Detent, position: number, now: number): TickStrength {
+/** Under a finger there is no spin, and the time since the last tick gives the rate. */
+export function tickStrength(
+  detent: Detent,
+  spin: Spin | null,
+  position: number,
+  now: number,
+): TickStrength {
   "worklet";
-  const rate = detent.spin
-    ? plannedRate(detent.spin, position, detent.count)
-    : 1000 / (now - detent.tickedAt);
+  const rate = spin ? plannedRate(spin, position, detent.count) : 1000 / (now - detent.tickedAt);
   return rate <= FIRM_AT_OR_BELOW_PER_SECOND ? "firm" : "soft";
 }
 
