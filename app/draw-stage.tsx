@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Button from "@/components/Button";
 import ModeControl from "@/components/draw/ModeControl";
@@ -10,7 +10,7 @@ import IconTile from "@/components/IconTile";
 import ListRow from "@/components/ListRow";
 import Page from "@/components/Page";
 import { useIsShortScreen } from "@/components/useIsShortScreen";
-import { spacing } from "@/constants/theme";
+import { layout, spacing } from "@/constants/theme";
 import { useDraw } from "@/hooks/useDraw";
 import { MIN_DRAW_OPTIONS, type OpenGroup } from "@/lib/groups";
 import { drawText } from "@/locales/en/draw";
@@ -44,9 +44,15 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
     controls: { enabled: canDraw, grip, onTap: draw },
   };
 
+  // On a short screen these two share a row, to leave the wheel its room.
+  const modeControl = (
+    <ModeControl mode={mode} optionCount={options.length} onSelect={selectMode} />
+  );
+  const drawButton = <Button label={drawText.draw} disabled={!canDraw} onPress={draw} />;
+
   return (
     <Page contentContainerStyle={isShort ? styles.shortPage : styles.page}>
-      <ModeControl mode={mode} optionCount={options.length} onSelect={selectMode} />
+      {!isShort && modeControl}
       <SurfaceFrame description={drawText.describeSurface(drawText.surface[mode], labels)}>
         {(size) =>
           mode === "wheel" ? (
@@ -74,12 +80,14 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
           onPress={onEdit}
         />
       )}
-      <Button
-        label={drawText.draw}
-        disabled={!canDraw}
-        onPress={draw}
-        style={isShort && styles.shortButton}
-      />
+      {isShort ? (
+        <View style={styles.sharedRow}>
+          <View style={layout.fill}>{modeControl}</View>
+          <View style={styles.drawCell}>{drawButton}</View>
+        </View>
+      ) : (
+        drawButton
+      )}
     </Page>
   );
 }
@@ -87,5 +95,6 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
 const styles = StyleSheet.create({
   page: { paddingVertical: spacing.md },
   shortPage: { gap: spacing.xs + 2, paddingVertical: spacing.xs + 2 },
-  shortButton: { minHeight: 44 },
+  sharedRow: { ...layout.row, gap: spacing.sm },
+  drawCell: { width: "42%" },
 });

@@ -4,16 +4,26 @@ import { SafeAreaView } from "react-native-safe-area-context";
 
 import { colors, layout, radii, spacing, typography } from "@/constants/theme";
 
+import OutsideTap from "./OutsideTap";
+
 interface DialogProps {
   title: string;
   message?: string;
   /** Android's back and the Escape key. */
   onDismiss: () => void;
+  /** A menu also closes on a tap beside it. A question or a form does not. */
+  isMenu?: boolean;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. iOS presents one modal at a time, so never stack two. */
-export default function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
+export default function Dialog({
+  title,
+  message,
+  onDismiss,
+  isMenu,
+  children,
+}: DialogProps): ReactNode {
   return (
     <Modal
       transparent
@@ -24,6 +34,7 @@ export default function Dialog({ title, message, onDismiss, children }: DialogPr
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <SafeAreaView style={styles.frame}>
+          {isMenu && <OutsideTap onPress={onDismiss} />}
           <View style={styles.dialog}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Text role="heading" aria-level={2} style={typography.title}>

@@ -43,9 +43,9 @@ const CONFIG: ToastConfig = {
   success: (notice) => notice.isVisible && <Notice {...notice} />,
 };
 
-/** Where the notice service's messages appear: below the header, clear of the keyboard. */
+/** Where the notice service's messages appear: over the header, clear of the keyboard and the fields. */
 export default function Notices(): ReactNode {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 64} />;
+  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />;
 }
 
 const styles = StyleSheet.create({

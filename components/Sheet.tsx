@@ -1,13 +1,18 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useRef } from "react";
-import { Modal, Pressable, StyleSheet, Text, useWindowDimensions, View } from "react-native";
+import { Modal, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, layout, radii, spacing, typography } from "@/constants/theme";
 import { commonText } from "@/locales/en/common";
 
 import IconButton from "./IconButton";
+import OutsideTap from "./OutsideTap";
+
+/** The default spring settles long after the sheet is out of sight, and blocks the screen till then. */
+const SLIDE = { duration: 250 };
 
 interface SheetProps {
   title: string;
@@ -24,6 +29,9 @@ export default function Sheet({ title, onClose, onBack, children }: SheetProps):
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  // From -1 when closed to 0 when open.
+  const openness = useSharedValue(-1);
+  const dimming = useAnimatedStyle(() => ({ opacity: Math.min(1, 1 + openness.get()) }));
   const slideAway = (): void => sheet.current?.close();
 
   return (
@@ -34,16 +42,14 @@ export default function Sheet({ title, onClose, onBack, children }: SheetProps):
       aria-label={title}
       onRequestClose={onBack ?? onClose}
     >
-      <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={slideAway}
-          style={[StyleSheet.absoluteFill, styles.outside]}
-        />
+      <GestureHandlerRootView style={layout.fill}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, dimming]} />
+        <OutsideTap onPress={slideAway} />
         <View style={styles.column}>
           <BottomSheet
             ref={sheet}
+            animatedIndex={openness}
+            animationConfigs={SLIDE}
             enablePanDownToClose
             maxDynamicContentSize={height - insets.top - spacing.huge}
             onClose={onClose}
@@ -83,8 +89,7 @@ function Handle(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  outside: { outlineWidth: 0, outlineStyle: "solid" },
+  backdrop: { backgroundColor: colors.backdrop },
   column: { ...layout.column, flex: 1, pointerEvents: "box-none" },
   sheet: {
     borderTopLeftRadius: radii.sheet,

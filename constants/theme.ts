@@ -62,7 +62,7 @@ export const layout = {
   column: { width: "100%", maxWidth: 560, alignSelf: "center" },
   row: { flexDirection: "row", alignItems: "center" },
   centred: { alignItems: "center", justifyContent: "center" },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 } as const;
 
 export const shadows = {

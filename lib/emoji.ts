@@ -2,7 +2,7 @@ import { LIMITS } from "@/protocol/limits";
 import { graphemesOf, lengthProblem, tidyText } from "@/protocol/text";
 
 export const SUGGESTED_EMOJI = graphemesOf(
-  "🎯🎲🪙🎭🎉⭐🍜🍕🍔🥗🍰☕🥤🍷🎬📺🎮🎵📚🎨💪⚽🚲🏕️🧭🏠🧹🛒🎁👕💼🎓👥🐶🌱💡",
+  "🎯🎲🪙🎭🎉⭐🍜🍕🍔🍰☕🍷🎬📺🎮🎵📚🎨💪⚽🏕️🧭🏠🧹🛒🎁💼🎓👥🐶",
 );
 
 /** Symbols and pictographs, and keycaps by their last character. */

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     borderRadius: radii.xl,
     borderWidth: 1,
-    borderColor: colors.track,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
   },
   highlight: {

@@ -83,7 +83,7 @@ export default function ResultCard({
           reason={canRemove ? undefined : drawText.cannotRemove}
           disabled={!hasResult || !canRemove}
           onPress={onRemove}
-          style={layout.fill}
+          style={styles.remove}
         />
       </View>
     </View>
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
   putBack: { ...layout.row, flexShrink: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
   putBackLabel: { flexShrink: 1, fontSize: 13, fontWeight: "600", color: colors.onNavy },
   actions: { flexDirection: "row", gap: spacing.sm, marginTop: spacing.sm },
-  again: { maxWidth: "40%" },
+  again: { flex: 1, minWidth: 84 },
+  remove: { flex: 2.6 },
 });

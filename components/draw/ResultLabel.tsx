@@ -23,17 +23,16 @@ interface ResultLabelProps {
 export default function ResultLabel({ labels, label, placeholder }: ResultLabelProps): ReactNode {
   const window = useWindowDimensions();
   const width = (Math.min(window.width, layout.column.maxWidth) - MARGINS) / window.fontScale;
-  const height = useMemo(
-    () => resultHeight([drawText.noResult, ...labels], width),
-    [labels, width],
-  );
+  const height = useMemo(() => resultHeight(labels, width), [labels, width]);
   const { fontSize } = fitResultLabel(label ?? "", width);
   useAnnouncement(label && drawText.announce(label));
 
   return (
     <View role="status" style={[styles.frame, { minHeight: height * window.fontScale }]}>
       {label === undefined ? (
-        <Text style={styles.placeholder}>{placeholder}</Text>
+        <Text numberOfLines={1} adjustsFontSizeToFit style={styles.placeholder}>
+          {placeholder}
+        </Text>
       ) : (
         <Animated.View style={FADE_IN}>
           <Text

@@ -7,11 +7,14 @@ import {
   usePanGesture,
   useTapGesture,
 } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 
 import type { Grip } from "@/lib/draw/motion";
 
 /** In points a second. */
 const FLICK_SPEED = 300;
+/** A finger that has rested this long is not flicking, whatever its last speed was. */
+const REST_MS = 120;
 /** Less than a scroll view's, so that the surface wins the touch. */
 const DRAG_DISTANCE = 6;
 
@@ -41,14 +44,18 @@ export default function SpinGestures({
   children,
 }: SpinGesturesProps): ReactNode {
   const { take, moveBy, release } = grip;
+  const movedAt = useSharedValue(0);
   const pan = usePanGesture({
     testID: "spin",
     enabled,
     minDistance: DRAG_DISTANCE,
     onActivate: () => take(),
-    onUpdate: (touch) => moveBy(travelOf(touch)),
+    onUpdate: (touch) => {
+      movedAt.set(Date.now());
+      moveBy(travelOf(touch));
+    },
     onDeactivate: (touch) => {
-      const speed = touch.canceled ? 0 : speedOf(touch);
+      const speed = touch.canceled || Date.now() - movedAt.get() > REST_MS ? 0 : speedOf(touch);
       if (Math.abs(speed) < FLICK_SPEED) release(null);
       else release(speed > 0 ? 1 : -1);
     },

@@ -25,11 +25,13 @@ export default function DragHandle({
   list: { lift, dragBy, drop },
   onPress,
 }: DragHandleProps): ReactNode {
+  const touchedY = useSharedValue(0);
   const droppedAt = useSharedValue(0);
   const drag = usePanGesture({
     activeOffsetY: [-SLOP, SLOP],
+    onBegin: ({ absoluteY }) => touchedY.set(absoluteY),
     onActivate: () => lift(index),
-    onUpdate: ({ translationY }) => dragBy(translationY),
+    onUpdate: ({ absoluteY }) => dragBy(absoluteY - touchedY.get()),
     onDeactivate: ({ canceled }) => {
       droppedAt.set(Date.now());
       drop(canceled);

@@ -49,7 +49,7 @@ export default function EmojiPicker({ emoji, onChange }: EmojiPickerProps): Reac
         </Text>
       </Tappable>
       {isOpen && (
-        <Dialog title={editorText.chooseEmoji} onDismiss={close}>
+        <Dialog isMenu title={editorText.chooseEmoji} onDismiss={close}>
           <View style={styles.grid}>
             {SUGGESTED_EMOJI.map((choice) => (
               <Tappable

@@ -12,9 +12,8 @@ import SwipeToDelete from "./SwipeToDelete";
 import { useFocusRequest } from "./useFocusRequest";
 import type { RowList } from "./useRowList";
 
-/** react-native-web has no `submitBehavior`, and a field would keep sideways swipes to itself. */
+/** react-native-web has no `submitBehavior`. */
 const WEB_PROPS = Platform.select({ web: { blurOnSubmit: false } });
-const WEB_STYLE = Platform.select<object>({ web: { touchAction: "pan-y" } });
 
 interface OptionRowProps {
   id: string;
@@ -72,7 +71,7 @@ export default function OptionRow({
             onSubmitEditing={onSubmit}
             onFocus={() => list.reportFocus(id)}
             onBlur={() => list.reportFocus(null)}
-            style={[styles.input, WEB_STYLE]}
+            style={styles.input}
             {...WEB_PROPS}
           />
           <DragHandle index={index} list={list} onPress={onOpenMenu} />

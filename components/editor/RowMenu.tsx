@@ -26,7 +26,7 @@ export default function RowMenu({
   useAnnouncement(title);
 
   return (
-    <Dialog title={title} onDismiss={onClose}>
+    <Dialog isMenu title={title} onDismiss={onClose}>
       <Button
         label={editorText.moveUp}
         icon="arrow-up"

@@ -26,6 +26,8 @@ export default function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps
   const swipe = usePanGesture({
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
+    // @ts-expect-error Lets a browser scroll from a row. The typed prop on the detector is overwritten.
+    touchAction: "pan-y",
     onActivate: () => scheduleOnRN(setShowsButton, true),
     onUpdate: ({ changeX }) => shift.set(Math.min(0, shift.get() + changeX)),
     onDeactivate: ({ canceled }) => {
@@ -42,7 +44,7 @@ export default function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View collapsable={false}>
         {showsButton && (
           <View style={[StyleSheet.absoluteFill, styles.ground]}>

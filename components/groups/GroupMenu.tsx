@@ -41,7 +41,7 @@ export default function GroupMenu({
       <Button key="confirm" label={groupsText.delete} variant="danger" onPress={onDelete} />
     </Dialog>
   ) : (
-    <Dialog title={`${group.emoji} ${group.name}`} onDismiss={onClose}>
+    <Dialog isMenu title={`${group.emoji} ${group.name}`} onDismiss={onClose}>
       <Button label={groupsText.edit} icon="edit-2" variant="secondary" onPress={onEdit} />
       <Button label={groupsText.duplicate} icon="copy" variant="secondary" onPress={onDuplicate} />
       <ButtonRow>

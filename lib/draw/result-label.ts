@@ -1,6 +1,6 @@
-import { fitLabel, type FittedLabel } from "./label-fit";
+import { fitLabel, type FittedLabel, LINE_HEIGHT } from "./label-fit";
 
-const FONT_SIZE = { min: 15, max: 28 };
+const FONT_SIZE = { min: 13, max: 28 };
 const USUAL_HEIGHT = 44;
 
 /** The winner in full: it shrinks to keep the card's usual height, and past that takes more lines. */
@@ -17,5 +17,10 @@ export function fitResultLabel(label: string, width: number): FittedLabel {
 
 /** Room for whichever option wins, so that nothing moves when one does. */
 export function resultHeight(labels: string[], width: number): number {
-  return Math.ceil(Math.max(0, ...labels.map((label) => fitResultLabel(label, width).height)));
+  return Math.ceil(
+    Math.max(
+      FONT_SIZE.max * LINE_HEIGHT,
+      ...labels.map((label) => fitResultLabel(label, width).height),
+    ),
+  );
 }

@@ -55,8 +55,8 @@ export function fitSliceLabel(label: string, count: number, radius: number): Sli
     );
   const widthAt = (height: number): number => outerEdge(height) - innerEdge(height);
 
-  // A digit or a symbol can be large; words at that size would make their neighbours look small.
-  const preferredSize = radius * (graphemesOf(label).length <= 2 ? 0.2 : 0.125);
+  // A digit can be large. Among many words, one at that size would make the others look small.
+  const preferredSize = radius * (count <= 3 || graphemesOf(label).length <= 2 ? 0.2 : 0.125);
   const maxFontSize = Math.round(Math.min(FONT_SIZE.max, Math.max(14, preferredSize)));
   const fit = fitLabel(label, { minFontSize: FONT_SIZE.min, maxFontSize, maxLines: 5, widthAt });
 

@@ -1,0 +1,111 @@
+import { expect } from "@playwright/test";
+
+import { App, numbered } from "./support/app";
+import { centreOf, touch } from "./support/finger";
+import { test } from "./support/test";
+
+const chips = (app: App) => app.page.getByRole("tab");
+
+async function addGroups(app: App, ...names: string[]) {
+  await app.open();
+  for (const name of names) await app.addGroup(name, ["Yes", "No"]);
+}
+
+test("check 1: a fresh install shows the empty state and has no groups", async ({ app, page }) => {
+  await app.open();
+  await expect(page.getByText("Create your first group")).toBeVisible();
+  await expect(app.button("From template")).toBeVisible();
+  await app.closeSheet();
+  await expect(chips(app)).toHaveCount(0);
+  await app.button("Create a group").click();
+  await expect(app.button("Blank")).toBeVisible();
+});
+
+test("check 2: a template is copied, shown in the switcher and selected", async ({ app }) => {
+  await app.open();
+  await app.newGroup("From template");
+  await app.button("Dice 1-6").click();
+  await expect.poll(app.rows).toEqual(["1", "2", "3", "4", "5", "6"]);
+  await app.button("Back").click();
+  await expect(app.chip("🎲 Dice 1-6")).toHaveAttribute("aria-selected", "true");
+});
+
+test("check 7: the last-used group is restored", async ({ app, page }) => {
+  await addGroups(app, "Alpha", "Bravo", "Charlie");
+  await app.chip("Bravo").click();
+  await expect(app.title()).toHaveText("Bravo");
+  await page.reload();
+  await expect(app.title()).toHaveText("Bravo");
+});
+
+test("check 12: deleting the selected group selects another, then shows the empty state", async ({
+  app,
+  page,
+}) => {
+  await addGroups(app, "Alpha", "Bravo");
+  await app.deleteGroup("Bravo");
+  await expect(app.title()).toHaveText("Alpha");
+  await app.deleteGroup("Alpha");
+  await expect(page.getByText("Create your first group")).toBeVisible();
+});
+
+test("a finger's long press opens the menu that duplicates, moves and edits", async ({
+  app,
+  page,
+}) => {
+  await addGroups(app, "A", "B");
+  const finger = await touch(page, await centreOf(app.chip("A")));
+  await expect(app.button("Move left")).toBeDisabled();
+  await finger.lift();
+  await app.button("Duplicate").tap();
+  await expect(app.title()).toHaveText("A copy");
+
+  await app.openChipMenu("A copy");
+  await app.button("Move left").click();
+  await expect(chips(app)).toHaveText(["🎯 A", "🎯 A copy", "🎯 B"]);
+  await app.chip("B").click({ button: "right" });
+  await app.button("Edit").click();
+  await expect(app.field("Name")).toHaveValue("B");
+});
+
+test("the selected chip scrolls into view", async ({ app, page }) => {
+  await addGroups(app, ...numbered(6, "A longer name"));
+  await expect(app.chip("name 6")).toBeInViewport({ ratio: 0.99 });
+  await page.reload();
+  await expect(app.chip("name 6")).toBeInViewport({ ratio: 0.99 });
+  await app.deleteGroup("A longer name 6");
+  await expect(app.chip("name 1")).toBeInViewport({ ratio: 0.99 });
+});
+
+test("the app draws and edits with the backend down", async ({ app, backend }) => {
+  await app.open({ spinSeconds: 2, syncOn: true });
+  await app.page.waitForLoadState("networkidle");
+  await backend.stop();
+  await app.addGroup("Offline", ["Tea", "Coffee"]);
+  expect(["Tea", "Coffee"]).toContain(await app.draw());
+});
+
+test("a second tab says why it cannot open, and opens once the first is closed", async ({
+  app,
+  context,
+}) => {
+  await addGroups(app, "Alpha");
+  const second = new App(await context.newPage(), app.url);
+  await second.page.goto(app.url);
+  await expect(second.page.getByText(/open in another tab/)).toBeVisible();
+  await app.page.close();
+  await expect(async () => {
+    await second.button("Try again").click();
+    await expect(second.title()).toHaveText("Alpha", { timeout: 2000 });
+  }).toPass();
+});
+
+test("a page that is not secure says so", async ({ page, backend }) => {
+  // Every request is answered here, so the name is never looked up.
+  await page.route("**/*", async (route) => {
+    const url = backend.url + new URL(route.request().url()).pathname;
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  await page.goto("http://wheel.test/");
+  await expect(page.getByText(/https or localhost/)).toBeVisible();
+});
