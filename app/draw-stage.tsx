@@ -28,7 +28,7 @@ interface DrawStageProps {
 export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNode {
   const { group, options } = current;
   const { mode, motion, isDrawing, winner, draw, removeAndDraw } = useDraw(current);
-  const { position, rest, spin, crossing, grip } = motion;
+  const { position, rest, flick, grip } = motion;
   const isShort = useIsShortScreen();
   const labels = useMemo(() => options.map(({ label }) => label), [options]);
   const selectMode = useCallback(
@@ -40,7 +40,6 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
     labels,
     winner,
     position,
-    spin,
     controls: { enabled: canDraw, grip, onTap: draw },
   };
 
@@ -56,7 +55,7 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
       <SurfaceFrame description={drawText.describeSurface(drawText.surface[mode], labels)}>
         {(size) =>
           mode === "wheel" ? (
-            <Wheel {...surface} {...size} emoji={group.emoji} rest={rest} crossing={crossing} />
+            <Wheel {...surface} {...size} emoji={group.emoji} rest={rest} flick={flick} />
           ) : (
             <Reel {...surface} {...size} />
           )

@@ -132,13 +132,8 @@ test("a spin starts where the last stopped, flicks the pointer, and moves nothin
   const rest = await degreesOf(page);
   const film = filmSpin(page);
   await page.getByTestId("wheel-pointer").tap();
-  const startOfSpin = await page.getByTestId("wheel").evaluate(async (wheel) => {
-    while (wheel.getAnimations().length === 0) await new Promise(requestAnimationFrame);
-    return (wheel.getAnimations()[0].effect as KeyframeEffect).getKeyframes()[0]
-      .transform as string;
-  });
-  expect(turned(rest, parseFloat(startOfSpin.replace("rotate(", "")) % 360)).toBeCloseTo(0, 1);
   const frames = await film;
+  expect(turned(rest, frames[0].wheel)).toBeCloseTo(0, 1);
   expect(Math.min(...frames.map(({ pointer }) => pointer))).toBeLessThan(-10);
   expect(turned(frames.at(-1).wheel, await degreesOf(page))).toBeCloseTo(0, 0);
 });

@@ -18,9 +18,8 @@ import {
   type Spin,
   type SpinRequest,
   type Standstill,
-  stepAt,
 } from "@/lib/draw/motion";
-import type { Crossing } from "@/lib/draw/ticks";
+import { detentAt } from "@/lib/draw/ticks";
 import { secureBytes } from "@/services/random.service";
 
 import { useDetents } from "./useDetents";
@@ -33,9 +32,7 @@ export interface SurfaceMotion {
   position: SharedValue<number>;
   /** Where the surface rests, or is about to. Labels are turned upright for it. */
   rest: SharedValue<number>;
-  /** The spin in progress. */
-  spin: SharedValue<Spin | null>;
-  crossing: SharedValue<Crossing | null>;
+  flick: SharedValue<number>;
   grip: Grip;
   startSpin: (request: SpinRequest, onStop: () => void) => void;
 }
@@ -50,24 +47,24 @@ export function useSurfaceMotion(
   const position = useSharedValue(restingPosition(0, standstill));
   const rest = useSharedValue(restingPosition(0, standstill));
   const spin = useSharedValue<Spin | null>(null);
-  const { detent, crossing } = useDetents(position, spin);
+  const { detent, flick } = useDetents(position, spin);
 
   useLayoutEffect(() => {
     if (!isStill) return;
     const resting = restingPosition(position.get(), { mode, count, winner });
     detent.set(null);
     spin.set(null);
-    crossing.set(null);
+    flick.set(0);
     position.set(resting);
     rest.set(resting);
-  }, [mode, count, winner, isStill, position, rest, spin, detent, crossing]);
+  }, [mode, count, winner, isStill, position, rest, spin, detent, flick]);
 
   const grip = useMemo<Grip>(
     () => ({
       take() {
         "worklet";
         if (spin.get()) return;
-        detent.set({ count, step: stepAt(position.get(), count), tickedAt: 0 });
+        detent.set(detentAt(position.get(), count));
       },
       moveBy(turns) {
         "worklet";
@@ -78,28 +75,30 @@ export function useSurfaceMotion(
         if (!detent.get() || spin.get()) return;
         if (direction) return scheduleOnRN(onFlick, direction);
         const home = nearestEquivalent(rest.get(), position.get());
-        position.set(withTiming(home, { duration: RETURN_MS, easing: easeOut }));
+        position.set(
+          withTiming(home, { duration: RETURN_MS, easing: easeOut }, (finished) => {
+            if (!finished) return;
+            detent.set(null);
+            flick.set(0);
+          }),
+        );
       },
     }),
-    [count, onFlick, position, rest, spin, detent],
+    [count, onFlick, position, rest, spin, detent, flick],
   );
 
   function startSpin(request: SpinRequest, onStop: () => void): void {
-    const plan = planSpin(position.get(), request, secureBytes, performance.now());
+    const plan = planSpin(position.get(), request, secureBytes);
     const timing = {
       duration: plan.seconds * 1000,
       easing: easeOut,
       reduceMotion: ReduceMotion.Never,
     };
-    detent.set({
-      count: request.count,
-      step: stepAt(plan.from, request.count),
-      tickedAt: 0,
-    });
+    detent.set(detentAt(plan.from, request.count));
     spin.set(plan);
     position.set(withTiming(plan.to, timing, () => scheduleOnRN(onStop)));
     rest.set(withDelay(TURN_LABELS_AFTER_MS, withTiming(plan.to, { duration: 0 })));
   }
 
-  return { position, rest, spin, crossing, grip, startSpin };
+  return { position, rest, flick, grip, startSpin };
 }

@@ -18,5 +18,5 @@ export const anySpin = constantFrom("wheel", "scroll")
   )
   .map(({ seed, from, ...rest }) => {
     const request = { ...rest, winner: seed % rest.count };
-    return { ...request, spin: planSpin(from, request, seededBytes(seed), 0) };
+    return { ...request, spin: planSpin(from, request, seededBytes(seed)) };
   });

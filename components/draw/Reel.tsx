@@ -1,13 +1,12 @@
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PanGestureActiveEvent } from "react-native-gesture-handler";
-import { useDerivedValue } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 
 import { colors, layout, radii, spacing } from "@/constants/theme";
 import { stepAt } from "@/lib/draw/motion";
 import { fitCellLabel, reelLayout } from "@/lib/draw/reel";
 
-import MovingView from "./MovingView";
 import { ownLayer } from "./own-layer";
 import ReelCell from "./ReelCell";
 import ReelFade from "./ReelFade";
@@ -20,7 +19,6 @@ export default function Reel({
   width,
   height,
   position,
-  spin,
   controls,
 }: SurfaceProps): ReactNode {
   const { fontScale } = useWindowDimensions();
@@ -34,6 +32,9 @@ export default function Reel({
     [labels, textWidth, cellHeight, fontScale],
   );
   const middleStep = useDerivedValue(() => stepAt(position.get(), count));
+  const scroll = useAnimatedStyle(() => ({
+    transform: [{ translateY: -position.get() * turnHeight }],
+  }));
   const travelOf = ({ changeY }: PanGestureActiveEvent): number => {
     "worklet";
     return -changeY / turnHeight;
@@ -54,13 +55,9 @@ export default function Reel({
         testID="reel-highlight"
         style={[styles.highlight, { height: cellHeight }, winner !== null && styles.won]}
       />
-      <MovingView
-        position={position}
-        spin={spin}
-        movement="translateY"
-        perTurn={-turnHeight}
+      <Animated.View
         testID="reel"
-        style={[styles.strip, { width: textWidth, height: cellHeight }, ownLayer]}
+        style={[styles.strip, { width: textWidth, height: cellHeight }, ownLayer, scroll]}
       >
         {Array.from({ length: slotCount }, (_, slot) => (
           <ReelCell
@@ -72,7 +69,7 @@ export default function Reel({
             middleStep={middleStep}
           />
         ))}
-      </MovingView>
+      </Animated.View>
       <ReelFade width={width} height={height} cellHeight={cellHeight} />
     </SpinGestures>
   );

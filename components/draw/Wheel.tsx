@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { PanGestureActiveEvent } from "react-native-gesture-handler";
-import type { SharedValue } from "react-native-reanimated";
+import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import EmojiBadge from "@/components/EmojiBadge";
 import { colors, layout } from "@/constants/theme";
-import type { Crossing } from "@/lib/draw/ticks";
 import { hubRadius, wheelSpeed, wheelTravel } from "@/lib/draw/wheel";
 
-import MovingView from "./MovingView";
 import { ownLayer } from "./own-layer";
 import SpinGestures from "./SpinGestures";
 import type { SurfaceProps } from "./surface";
@@ -20,7 +18,7 @@ import WinnerSpotlight from "./WinnerSpotlight";
 interface WheelProps extends SurfaceProps {
   emoji: string;
   rest: SharedValue<number>;
-  crossing: SharedValue<Crossing | null>;
+  flick: SharedValue<number>;
 }
 
 export default function Wheel({
@@ -31,8 +29,7 @@ export default function Wheel({
   height,
   position,
   rest,
-  spin,
-  crossing,
+  flick,
   controls,
 }: WheelProps): ReactNode {
   const centre = Math.floor(Math.min(width, height - POINTER_OVERHANG) / 2);
@@ -40,6 +37,9 @@ export default function Wheel({
   const radius = centre - RIM_WIDTH;
   const count = labels.length;
 
+  const rotation = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-360 * position.get()}deg` }],
+  }));
   const travelOf = ({ x, y, changeX, changeY }: PanGestureActiveEvent): number => {
     "worklet";
     return wheelTravel(x - centre, y - centre, changeX, changeY);
@@ -56,14 +56,7 @@ export default function Wheel({
       speedOf={speedOf}
       style={{ ...styles.frame, width: size, height: size }}
     >
-      <MovingView
-        testID="wheel"
-        position={position}
-        spin={spin}
-        movement="rotate"
-        perTurn={-360}
-        style={[layout.centred, ownLayer]}
-      >
+      <Animated.View testID="wheel" style={[layout.centred, ownLayer, rotation]}>
         <WheelFace count={count} size={size} />
         {winner !== null && <WinnerSpotlight winner={winner} count={count} size={size} />}
         {labels.map((label, index) => (
@@ -76,9 +69,9 @@ export default function Wheel({
             rest={rest}
           />
         ))}
-      </MovingView>
+      </Animated.View>
       <EmojiBadge emoji={emoji} size={2 * hubRadius(radius)} style={styles.hub} />
-      <WheelPointer crossing={crossing} />
+      <WheelPointer flick={flick} />
     </SpinGestures>
   );
 }

@@ -1,13 +1,11 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import type { SharedValue } from "react-native-reanimated";
+import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
 import { colors } from "@/constants/theme";
-import type { Crossing } from "@/lib/draw/ticks";
 import { POINTER_REACH } from "@/lib/draw/wheel";
 
-import FlickingView from "./FlickingView";
 import { ownLayer } from "./own-layer";
 import { RIM_WIDTH } from "./WheelFace";
 
@@ -17,12 +15,14 @@ const SIZE = 30;
 export const POINTER_OVERHANG = SIZE - RIM_WIDTH - POINTER_REACH;
 
 interface WheelPointerProps {
-  crossing: SharedValue<Crossing | null>;
+  flick: SharedValue<number>;
 }
 
-function WheelPointer({ crossing }: WheelPointerProps): ReactNode {
+function WheelPointer({ flick }: WheelPointerProps): ReactNode {
+  const deflection = useAnimatedStyle(() => ({ transform: [{ rotate: `${flick.get()}deg` }] }));
+
   return (
-    <FlickingView crossing={crossing} testID="wheel-pointer" style={[styles.pointer, ownLayer]}>
+    <Animated.View testID="wheel-pointer" style={[styles.pointer, ownLayer, deflection]}>
       <Svg width={SIZE} height={SIZE} viewBox="0 0 30 30">
         <Path
           d="M2 2H28L15 28Z"
@@ -32,7 +32,7 @@ function WheelPointer({ crossing }: WheelPointerProps): ReactNode {
           strokeLinejoin="round"
         />
       </Svg>
-    </FlickingView>
+    </Animated.View>
   );
 }
 

@@ -1,7 +1,5 @@
 import type { SharedValue } from "react-native-reanimated";
 
-import type { Spin } from "@/lib/draw/motion";
-
 import type { SpinControls } from "./SpinGestures";
 
 /** What the wheel and the reel both take. */
@@ -11,6 +9,5 @@ export interface SurfaceProps {
   width: number;
   height: number;
   position: SharedValue<number>;
-  spin: SharedValue<Spin | null>;
   controls: SpinControls;
 }

@@ -2,14 +2,7 @@ import { assert, property } from "fast-check";
 
 import { anySpin } from "@/test-support/spins";
 
-import {
-  EASE_OUT_CSS,
-  easeOut,
-  indexAt,
-  nearestEquivalent,
-  planSpin,
-  restingPosition,
-} from "./motion";
+import { easeOut, indexAt, nearestEquivalent, planSpin, restingPosition } from "./motion";
 
 const offsetOf = (position, count) => position * count - Math.round(position * count);
 
@@ -25,7 +18,7 @@ test("the pointer ends on the winner for every count, winner and offset", () => 
           direction: choice % 2 ? 1 : -1,
           seconds: 4,
         };
-        const { to } = planSpin(choice / 97, request, () => [choice >> 8, choice & 255], 0);
+        const { to } = planSpin(choice / 97, request, () => [choice >> 8, choice & 255]);
         if (indexAt(to, count) !== winner) wrong++;
         least = Math.min(least, offsetOf(to, count));
         most = Math.max(most, offsetOf(to, count));
@@ -72,13 +65,6 @@ test("when the options or the mode change, the surface goes to the last winner",
     }),
     { numRuns: 1000 },
   ));
-
-test("the browser's curve is the same curve", () => {
-  const [x1, y1, x2, y2] = EASE_OUT_CSS.match(/[\d.]+/g).map(Number);
-  const bezier = (a, b, t) => 3 * a * t * (1 - t) ** 2 + 3 * b * t ** 2 * (1 - t) + t ** 3;
-  for (let t = 0; t <= 1; t += 0.05)
-    expect(bezier(y1, y2, t)).toBeCloseTo(easeOut(bezier(x1, x2, t)), 12);
-});
 
 test("a frame stamped before the tap does not move the surface backwards", () => {
   expect(easeOut(-0.002)).toBe(0);

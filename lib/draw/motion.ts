@@ -30,8 +30,6 @@ export interface Spin {
   from: number;
   to: number;
   seconds: number;
-  /** On the clock of `performance.now`. */
-  startedAt: number;
 }
 
 /** How a finger moves a surface. These are worklets, called on the UI thread. */
@@ -62,9 +60,6 @@ export function easeOut(progress: number): number {
   return 1 - (1 - Math.max(0, progress)) ** 2;
 }
 
-/** Exactly the curve of `easeOut`. */
-export const EASE_OUT_CSS = `cubic-bezier(${1 / 3}, ${2 / 3}, ${2 / 3}, 1)`;
-
 /** The position that looks the same as `rest` and is closest to `position`. */
 export function nearestEquivalent(rest: number, position: number): number {
   "worklet";
@@ -89,10 +84,10 @@ function reelTarget(from: number, { count, winner, direction, seconds }: SpinReq
 }
 
 /** The way from `from` to a winner that has already been chosen. */
-export function planSpin(from: number, request: SpinRequest, bytes: ByteSource, now: number): Spin {
+export function planSpin(from: number, request: SpinRequest, bytes: ByteSource): Spin {
   const to =
     request.mode === "wheel" ? wheelTarget(from, request, bytes) : reelTarget(from, request);
-  return { from, to, seconds: request.seconds, startedAt: now };
+  return { from, to, seconds: request.seconds };
 }
 
 export interface Standstill {

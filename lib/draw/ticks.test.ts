@@ -3,7 +3,7 @@ import { assert, constantFrom, property } from "fast-check";
 import { anySpin } from "@/test-support/spins";
 
 import { easeOut, stepAt } from "./motion";
-import { admitTick, isTickDue, tickStrength } from "./ticks";
+import { admitTick, isTickDue, pointerDegrees, tickStrength } from "./ticks";
 
 const START = 1_000_000;
 const EMPTY_LOG = { playedAt: [], stoppedAt: 0 };
@@ -80,4 +80,11 @@ test("setting the clock back does not silence the ticks", () => {
   const earlier = START - 3_600_000;
   expect(admitTick({ playedAt: [START], stoppedAt: START }, earlier, earlier)).not.toBeNull();
   expect(isTickDue({ count: 8, step: 0, tickedAt: START }, 1, earlier)).toBe(true);
+});
+
+test("each tick knocks the pointer the way it passed, and the pointer swings back", () => {
+  const detent = { count: 8, step: 1, tickedAt: START, direction: -1 };
+  expect([0, 60, 120, 999].map((ms) => pointerDegrees(detent, START + ms) + 0)).toEqual([
+    -24, -6, 0, 0,
+  ]);
 });

@@ -1,27 +1,35 @@
-import type { Spin } from "./motion";
+import { easeOut, type Spin, stepAt } from "./motion";
 
 export const MAX_TICKS_PER_SECOND = 25;
 const TICK_GAP_MS = 1000 / MAX_TICKS_PER_SECOND;
 const FIRM_AT_OR_BELOW_PER_SECOND = 10;
+const FLICK = { degrees: 24, durationMs: 120 };
 const STALE_AFTER_MS = 60;
 /** Less than TICK_GAP_MS: delivery jitters, and a second full gap would lose a quarter of the ticks. */
 const MIN_DELIVERED_GAP_MS = 25;
 
 export type TickStrength = "soft" | "firm";
 
-/** The pointer's swing when a boundary knocks it. */
-export const FLICK = { degrees: 24, durationMs: 120 };
-
-/** A boundary passing. Each one is a new object. */
-export interface Crossing {
-  direction: number;
-}
-
 /** A moving surface, as the UI thread remembers it from its last tick. */
 export interface Detent {
   count: number;
   step: number;
   tickedAt: number;
+  /** Which way the last boundary passed; 0 before the first. */
+  direction: number;
+}
+
+export function detentAt(position: number, count: number): Detent {
+  "worklet";
+  return { count, step: stepAt(position, count), tickedAt: 0, direction: 0 };
+}
+
+/** The pointer is knocked aside by each tick, and swings back. */
+export function pointerDegrees(detent: Detent | null, now: number): number {
+  "worklet";
+  if (!detent) return 0;
+  const progress = Math.min(1, (now - detent.tickedAt) / FLICK.durationMs);
+  return detent.direction * FLICK.degrees * (1 - easeOut(progress));
 }
 
 /**
