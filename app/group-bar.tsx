@@ -37,9 +37,7 @@ export default function GroupBar({ navigation }: Pick<BottomTabBarProps, "naviga
     openDraft(contents);
     navigation.navigate("Editor");
   }
-  async function editOnceSelected(selection: Promise<boolean>): Promise<void> {
-    if (await selection) edit(useGroupsStore.getState().current);
-  }
+  const editSelected = (): void => edit(useGroupsStore.getState().current);
   /** Closes the sheet or the menu, then acts. */
   function choice<Args extends unknown[]>(
     action: (...args: Args) => unknown,
@@ -64,7 +62,7 @@ export default function GroupBar({ navigation }: Pick<BottomTabBarProps, "naviga
         <NewGroupSheet
           onBlank={choice(() => edit(null))}
           onTemplate={choice(({ key, ...seed }) =>
-            editOnceSelected(createGroup({ ...seed, templateKey: key })),
+            createGroup({ ...seed, templateKey: key }, editSelected),
           )}
           onAskAi={choice(() => navigation.navigate("Suggestions"))}
           onClose={closeNewGroupSheet}
@@ -75,7 +73,7 @@ export default function GroupBar({ navigation }: Pick<BottomTabBarProps, "naviga
           group={menuGroup}
           isFirst={menuGroup === groups[0]}
           isLast={menuGroup === groups.at(-1)}
-          onEdit={choice(() => editOnceSelected(selectGroup(menuGroup.id)))}
+          onEdit={choice(async () => (await selectGroup(menuGroup.id)) && editSelected())}
           onDuplicate={choice(() => duplicateGroup(menuGroup))}
           onMove={choice((places) => moveGroup(menuGroup.id, places))}
           onDelete={choice(() => deleteGroup(menuGroup.id))}

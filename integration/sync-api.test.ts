@@ -1,6 +1,6 @@
 import { cloudAt } from "@/services/sync.service";
 import { startBackend } from "@/test-support/backend";
-import { NO_RATE_LIMIT } from "@/test-support/sync-backend";
+import { NO_RATE_LIMIT } from "@/test-support/backend-process";
 import {
   aGroup,
   anOption,

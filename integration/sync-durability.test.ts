@@ -6,8 +6,8 @@ import { join } from "node:path";
 
 import { cloudAt } from "@/services/sync.service";
 import { startBackend } from "@/test-support/backend";
+import { POSTGRES, spawnBackend, SQLITE } from "@/test-support/backend-process";
 import { queryPostgres } from "@/test-support/postgres";
-import { POSTGRES, spawnBackend, SQLITE } from "@/test-support/sync-backend";
 import { anOption, at, batchOf, manyOptions, newKey, pullAll } from "@/test-support/sync-records";
 import { BOTH_DATABASES, cleanUpAfterEach, describeOn } from "@/test-support/sync-suite";
 

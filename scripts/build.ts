@@ -3,6 +3,8 @@ import { existsSync, globSync, readFileSync, statSync, writeFileSync } from "nod
 import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 
+import { buildSync } from "esbuild";
+
 import { ROOT, runExpo } from "./project";
 
 const WEB = join(ROOT, "dist/web");
@@ -45,3 +47,12 @@ if (!existsSync(STAMP) || !existsSync(WEB) || readFileSync(STAMP, "utf8") !== st
   filesIn(WEB, ["**/*.{js,html,wasm,ttf}"]).forEach(compress);
   writeFileSync(STAMP, stamp);
 }
+
+// For the installed package: inside node_modules, nothing resolves TypeScript or the @/ alias.
+buildSync({
+  entryPoints: [join(ROOT, "server/cli/local.ts")],
+  outdir: join(ROOT, "dist/server"),
+  bundle: true,
+  platform: "node",
+  packages: "external",
+});

@@ -88,9 +88,12 @@ export function selectGroup(id: string): Promise<boolean> {
   return refreshOrNotify();
 }
 
-/** Stores a new group and selects it. */
-export function createGroup(seed: GroupSeed): Promise<boolean> {
-  return commit((sql) => insertGroup(sql, seed, newId), selectGroup);
+/** Stores a new group and selects it. `then` also runs when a failed write is retried later. */
+export function createGroup(seed: GroupSeed, then: () => void): Promise<boolean> {
+  return commit(
+    (sql) => insertGroup(sql, seed, newId),
+    async (id) => (await selectGroup(id)) && then(),
+  );
 }
 
 export function duplicateGroup(group: Group): Promise<boolean> {

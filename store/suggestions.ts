@@ -1,12 +1,10 @@
-import { insertGroup } from "@/db/groups";
 import { draftOf } from "@/lib/draft";
 import { DEFAULT_EMOJI } from "@/lib/groups";
 import { describeAddition, nameAfter, planAddition } from "@/lib/suggestions";
 import { showNotice } from "@/services/notice.service";
-import { newId } from "@/services/random.service";
 
 import { addRow, appendLabels, openDraft, setName, useDraftStore } from "./draft.store";
-import { commit, selectGroup } from "./groups.store";
+import { createGroup } from "./groups.store";
 
 function nameIfUnnamed(topic: string): void {
   if (useDraftStore.getState().draft?.name.trim() === "") setName(nameAfter(topic));
@@ -29,13 +27,7 @@ export async function addSuggestions(
     onAdded();
   }
 
-  if (!draft) {
-    const seed = { name: nameAfter(topic), emoji: DEFAULT_EMOJI, labels };
-    return commit(
-      (sql) => insertGroup(sql, seed, newId),
-      async (groupId) => (await selectGroup(groupId)) && finish(),
-    );
-  }
+  if (!draft) return createGroup({ name: nameAfter(topic), emoji: DEFAULT_EMOJI, labels }, finish);
   nameIfUnnamed(topic);
   appendLabels(labels);
   finish();

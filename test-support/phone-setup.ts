@@ -29,6 +29,9 @@ jest.mock("@expo/vector-icons/Feather", () => "Feather");
 jest.mock("@/assets/sounds/tick.wav", () => "tick");
 jest.mock("@/assets/sounds/bell.wav", () => "bell");
 
+// The sheet looks for a native scroll view, and warns when there is none.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
 const reanimated = jest.requireActual("react-native-reanimated");
 reanimated.setUpTests();
 // The bottom sheet passes dependency lists that Reanimated warns about on every render.

@@ -1,4 +1,4 @@
-import { POSTGRES, SQLITE } from "./sync-backend";
+import { POSTGRES, SQLITE } from "./backend-process";
 
 /** Declares the suite for each database. One that is missing shows as skipped. */
 export function describeOn(kinds, suite) {

@@ -7,11 +7,11 @@ import { colors, layout, radii, spacing } from "@/constants/theme";
 import { stepAt } from "@/lib/draw/motion";
 import { fitCellLabel, reelLayout } from "@/lib/draw/reel";
 
-import { ownLayer } from "./own-layer";
 import ReelCell from "./ReelCell";
 import ReelFade from "./ReelFade";
 import SpinGestures from "./SpinGestures";
 import type { SurfaceProps } from "./surface";
+import { ownLayer } from "./web-layers";
 
 export default function Reel({
   labels,

@@ -10,8 +10,8 @@ import type { FittedLabel } from "@/lib/draw/label-fit";
 import { modulo } from "@/lib/draw/motion";
 import { stepInSlot } from "@/lib/draw/reel";
 
-import { ownLayer } from "./own-layer";
 import ReelText from "./ReelText";
+import { selfContained } from "./web-layers";
 
 export type CellContent = FittedLabel & { text: string };
 
@@ -32,7 +32,7 @@ function ReelCell({ slot, slotCount, height, contents, middleStep }: ReelCellPro
   const placement = useAnimatedStyle(() => ({ transform: [{ translateY: step.get() * height }] }));
 
   return (
-    <Animated.View testID="reel-cell" style={[styles.cell, { height }, ownLayer, placement]}>
+    <Animated.View testID="reel-cell" style={[styles.cell, { height }, selfContained, placement]}>
       <ReelText content={content} />
     </Animated.View>
   );

@@ -7,9 +7,9 @@ import EmojiBadge from "@/components/EmojiBadge";
 import { colors, layout } from "@/constants/theme";
 import { hubRadius, wheelSpeed, wheelTravel } from "@/lib/draw/wheel";
 
-import { ownLayer } from "./own-layer";
 import SpinGestures from "./SpinGestures";
 import type { SurfaceProps } from "./surface";
+import { ownLayer } from "./web-layers";
 import WheelFace, { RIM_WIDTH } from "./WheelFace";
 import WheelLabel from "./WheelLabel";
 import WheelPointer, { POINTER_OVERHANG } from "./WheelPointer";

@@ -6,7 +6,7 @@ import Svg, { Path } from "react-native-svg";
 import { colors } from "@/constants/theme";
 import { POINTER_REACH } from "@/lib/draw/wheel";
 
-import { ownLayer } from "./own-layer";
+import { ownLayer } from "./web-layers";
 import { RIM_WIDTH } from "./WheelFace";
 
 const SIZE = 30;

@@ -5,3 +5,6 @@ export const ownLayer = Platform.select<object>({
   web: { willChange: "transform", contain: "layout" },
   default: {},
 });
+
+/** Has a browser lay out a view of fixed size by itself when its text changes. */
+export const selfContained = Platform.select<object>({ web: { contain: "strict" }, default: {} });

@@ -49,9 +49,12 @@ export interface BackendProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** The backend as deployed, in a process of its own. */
-export async function spawnBackend(variables: Record<string, string>): Promise<BackendProcess> {
-  const child = spawn(process.execPath, ["--import", "tsx", "server/cli/deployed.ts"], {
+/** The backend in a process of its own, as deployed or as `npm start` runs it. */
+export async function spawnBackend(
+  variables: Record<string, string>,
+  entry: "deployed" | "local" = "deployed",
+): Promise<BackendProcess> {
+  const child = spawn(process.execPath, ["--import", "tsx", `server/cli/${entry}.ts`], {
     cwd: join(__dirname, ".."),
     env: { ...process.env, HOST: "127.0.0.1", PORT: "0", ...NO_RATE_LIMIT, ...variables },
   });
