@@ -11,6 +11,7 @@ import {
   moveApp,
   pass,
   press,
+  pressChip,
   query,
   reduceMotion,
 } from "@/test-support/phone";
@@ -81,7 +82,7 @@ test("during a spin, drawing, dragging, editing and switching are ignored", asyn
   await press("Draw");
   for (const button of ["Draw", "Edit group", "Settings", "New group"]) await press(button);
   await press("Scroll", "radio");
-  await press(/Other/, "tab");
+  await pressChip("Other");
   await drag("spin", [{ x: 300, y: 170, changeY: 40, velocityY: 900 }]);
   await pass(SPIN_MS);
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Platform, TextInput } from "react-native";
 
 import { disk } from "@/test-support/expo-sqlite";
 import { install, launch, pass, press, query, type } from "@/test-support/phone";
@@ -88,6 +88,23 @@ test("rows move and go without a gesture", async () => {
   await press("Delete");
   await press("Save");
   expect(stored()).toEqual(["B", "A"]);
+});
+
+test("a new row takes the cursor once it has had time to attach", async () => {
+  await edit();
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  await press("Add option");
+  expect(focus).not.toHaveBeenCalled();
+  await pass(250);
+  expect(focus).toHaveBeenCalledTimes(1);
+});
+
+test("on Android, a field leaves touches to its row's swipe until it has the cursor", async () => {
+  const covers = () => screen.queryAllByTestId("row-cover", { includeHiddenElements: true }).length;
+  await edit();
+  expect(covers()).toBe(Platform.OS === "android" ? 2 : 0);
+  await fireEvent(screen.getByLabelText("Option 1"), "focus");
+  expect(covers()).toBe(Platform.OS === "android" ? 1 : 0);
 });
 
 test("a paste says what it cut and what did not fit", async () => {

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 
 import { disk, openDatabaseAsync } from "@/test-support/expo-sqlite";
-import { install, launch, press, query } from "@/test-support/phone";
+import { install, launch, press, pressChip, query } from "@/test-support/phone";
 
 const groups = [
   { name: "Lunch", labels: ["Soup", "Salad"] },
@@ -29,7 +29,7 @@ test("a fresh install has no groups, and a template is stored only once it is pi
 test("the last-used group opens again", async () => {
   await install({ groups });
   await launch();
-  await press(/Films/, "tab");
+  await pressChip("Films");
   await screen.unmount();
   await launch();
   expect(title("Films")).toBeTruthy();

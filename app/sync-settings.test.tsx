@@ -157,7 +157,7 @@ test("a pasted code joins that cloud copy, and nothing goes under the old key", 
   expect([storedKey(), ...cloudAt.mock.calls.map((call) => call[1])]).toEqual([key, key]);
   expect(cloud.records()).toHaveLength(4);
   await press("Back");
-  expect(screen.getAllByRole("tab")).toHaveLength(2);
+  expect(screen.getByLabelText("Groups").children).toHaveLength(2);
 });
 
 test("a failed erase changes nothing; one that works turns sync off and drops the key", async () => {

@@ -29,3 +29,13 @@ test("iOS asks for nothing, and has no background mode", () => {
     Object.keys(ios.infoPlist).filter((key) => /UsageDescription|BackgroundModes/.test(key)),
   ).toEqual([]);
 });
+
+test("Android keeps the light, left-to-right layout whatever the system's settings", () => {
+  const strings = Object.fromEntries(
+    android.strings.resources.string.map(({ $, _ }) => [$.name, _]),
+  );
+  expect(strings).toMatchObject({
+    expo_system_ui_user_interface_style: "light",
+    ExpoLocalization_supportsRTL: "false",
+  });
+});

@@ -2,7 +2,7 @@ import { DatabaseSync } from "node:sqlite";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, AppState } from "react-native";
+import { AccessibilityInfo, AppState, Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import Root from "@/app/root";
@@ -64,6 +64,9 @@ export async function press(name: string | RegExp, role = "button") {
   await fireEvent.press(screen.getByRole(role, { name }));
   await pass();
 }
+
+export const pressChip = (name: string) =>
+  press(`🎯 ${name}`, Platform.OS === "ios" ? "button" : "tab");
 
 export const type = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PanGestureActiveEvent } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 
+import { ownLayer } from "@/components/web-layers";
 import { colors, layout, radii, spacing } from "@/constants/theme";
 import { stepAt } from "@/lib/draw/motion";
 import { fitCellLabel, reelLayout } from "@/lib/draw/reel";
@@ -11,7 +12,6 @@ import ReelCell from "./ReelCell";
 import ReelFade from "./ReelFade";
 import SpinGestures from "./SpinGestures";
 import type { SurfaceProps } from "./surface";
-import { ownLayer } from "./web-layers";
 
 export default function Reel({
   labels,

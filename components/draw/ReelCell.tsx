@@ -6,12 +6,12 @@ import Animated, {
   useDerivedValue,
 } from "react-native-reanimated";
 
+import { selfContained } from "@/components/web-layers";
 import type { FittedLabel } from "@/lib/draw/label-fit";
 import { modulo } from "@/lib/draw/motion";
 import { stepInSlot } from "@/lib/draw/reel";
 
 import ReelText from "./ReelText";
-import { selfContained } from "./web-layers";
 
 export type CellContent = FittedLabel & { text: string };
 

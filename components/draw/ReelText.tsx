@@ -7,7 +7,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { colors } from "@/constants/theme";
-import type { FittedLabel } from "@/lib/draw/label-fit";
+import { type FittedLabel, LINE_HEIGHT } from "@/lib/draw/label-fit";
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
@@ -19,10 +19,12 @@ export interface ReelTextProps {
 export default function ReelText({ content }: ReelTextProps): ReactNode {
   const textProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
     const text = content.get().lines.join("\n");
+    // React renders `defaultValue`, and would otherwise put the old text back.
     return { text, defaultValue: text };
   });
   const size = useAnimatedStyle(() => ({
     fontSize: content.get().fontSize,
+    lineHeight: content.get().fontSize * LINE_HEIGHT,
     height: content.get().height + 2,
   }));
 

@@ -4,12 +4,12 @@ import type { PanGestureActiveEvent } from "react-native-gesture-handler";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import EmojiBadge from "@/components/EmojiBadge";
+import { ownLayer } from "@/components/web-layers";
 import { colors, layout } from "@/constants/theme";
 import { hubRadius, wheelSpeed, wheelTravel } from "@/lib/draw/wheel";
 
 import SpinGestures from "./SpinGestures";
 import type { SurfaceProps } from "./surface";
-import { ownLayer } from "./web-layers";
 import WheelFace, { RIM_WIDTH } from "./WheelFace";
 import WheelLabel from "./WheelLabel";
 import WheelPointer, { POINTER_OVERHANG } from "./WheelPointer";

@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
+import { ownLayer } from "@/components/web-layers";
 import { colors } from "@/constants/theme";
 import { POINTER_REACH } from "@/lib/draw/wheel";
 
-import { ownLayer } from "./web-layers";
 import { RIM_WIDTH } from "./WheelFace";
 
 const SIZE = 30;

@@ -36,6 +36,8 @@ export default function OptionList({
   return (
     <Animated.ScrollView
       ref={scroller}
+      // On iOS, the row is scrolled to while the view is still shrinking for the keyboard.
+      scrollToOverflowEnabled
       keyboardShouldPersistTaps="handled"
       onLayout={onViewportLayout}
       contentContainerStyle={styles.content}

@@ -1,5 +1,5 @@
 import { useCallback, useLayoutEffect, useMemo, useRef } from "react";
-import type { LayoutChangeEvent } from "react-native";
+import { Keyboard, type LayoutChangeEvent } from "react-native";
 import type Animated from "react-native-reanimated";
 import {
   type AnimatedRef,
@@ -15,6 +15,8 @@ import { scheduleOnRN } from "react-native-worklets";
 import { dropIndex, edgeScrollSpeed, offsetToReveal, type RowDrag, rowTop } from "@/lib/row-drag";
 
 const BREATHING_ROOM = 16;
+
+const dismissKeyboard = (): void => Keyboard.dismiss();
 
 /** What each row needs of its list. It never changes, so that rows can be memoised. */
 export interface RowList {
@@ -111,6 +113,7 @@ export function useRowList(
         fingerTravel.set(0);
         scrolledAtLift.set(scrolled.get());
         drag.set({ from: index, to: index, height: geometry.get().heights[index] ?? 0 });
+        scheduleOnRN(dismissKeyboard);
         scheduleOnRN(setActive, true);
       },
       dragBy(distance) {

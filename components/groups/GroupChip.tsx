@@ -6,6 +6,8 @@ import { BAR_TEXT_SCALE, colors, layout, radii, spacing } from "@/constants/them
 import { groupsText } from "@/locales/en/groups";
 import type { Group } from "@/protocol/records";
 
+/** VoiceOver has no trait for a tab, and would read the chip as plain text. */
+const ROLE = Platform.OS === "ios" ? "button" : "tab";
 const ACTIONS = [{ name: "longpress", label: groupsText.more }];
 
 interface GroupChipProps {
@@ -30,7 +32,7 @@ function GroupChip({ group, isSelected, ref, onSelect, onOpenMenu }: GroupChipPr
   return (
     <Tappable
       ref={ref}
-      role="tab"
+      role={ROLE}
       aria-selected={isSelected}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={() => onOpenMenu(group)}

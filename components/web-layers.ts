@@ -6,5 +6,5 @@ export const ownLayer = Platform.select<object>({
   default: {},
 });
 
-/** Has a browser lay out a view of fixed size by itself when its text changes. */
-export const selfContained = Platform.select<object>({ web: { contain: "strict" }, default: {} });
+/** Has a browser lay out and paint a view by itself when its text changes. */
+export const selfContained = Platform.select<object>({ web: { contain: "content" }, default: {} });
