@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
-  BAR_TEXT_SCALE,
+  TIGHT_TEXT_SCALE,
   colors,
   layout,
   spacing,
@@ -46,7 +46,7 @@ export default function InnerScreen({
             role="heading"
             aria-level={1}
             numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             style={styles.title}
           >
             {title}

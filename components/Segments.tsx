@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
-import { colors, layout, radii, spacing } from "@/constants/theme";
+import { colors, layout, radii, spacing, TIGHT_TEXT_SCALE } from "@/constants/theme";
 
 import Tappable from "./Tappable";
 
@@ -31,6 +31,7 @@ export default function Segments<T extends string | number>({
         >
           <View style={[styles.segment, value === selected && styles.selected]}>
             <Text
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               style={[
                 styles.label,
                 value === selected && styles.selectedLabel,

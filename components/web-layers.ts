@@ -6,5 +6,6 @@ export const ownLayer = Platform.select<object>({
   default: {},
 });
 
-/** Has a browser lay out and paint a view by itself when its text changes. */
-export const selfContained = Platform.select<object>({ web: { contain: "content" }, default: {} });
+/** Tells a browser a view's height, so that changing its text lays out nothing around it. */
+export const selfContained = (height: number): object =>
+  Platform.select<object>({ web: { contain: "strict", height }, default: {} });

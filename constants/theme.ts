@@ -39,8 +39,8 @@ export const radii = { sm: 6, md: 12, lg: 16, xl: 20, xxl: 24, sheet: 32, pill: 
 
 export const TOUCH_TARGET = 44;
 
-/** Headers and the group switcher stay on screen, so their text may only grow this much. */
-export const BAR_TEXT_SCALE = 1.4;
+/** Bars and tight rows of controls cannot wrap, so their text grows only this much. */
+export const TIGHT_TEXT_SCALE = 1.4;
 
 export const typography = {
   title: { fontSize: 18, fontWeight: "700", color: colors.text },

@@ -65,8 +65,8 @@ export async function press(name: string | RegExp, role = "button") {
   await pass();
 }
 
-export const pressChip = (name: string) =>
-  press(`🎯 ${name}`, Platform.OS === "ios" ? "button" : "tab");
+export const pressChip = (name: string, emoji = "🎯") =>
+  press(`${emoji} ${name}`, Platform.OS === "ios" ? "button" : "tab");
 
 export const type = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);

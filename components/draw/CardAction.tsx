@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
 
 import Tappable, { type TappableProps } from "@/components/Tappable";
-import { colors, layout, radii, spacing } from "@/constants/theme";
+import { colors, layout, radii, spacing, TIGHT_TEXT_SCALE } from "@/constants/theme";
 
 interface CardActionProps extends Omit<TappableProps, "children"> {
   label: string;
@@ -19,8 +19,17 @@ export default function CardAction({ label, reason, style, ...props }: CardActio
       style={[styles.action, props.disabled && styles.disabled, style]}
       {...props}
     >
-      <Text style={[styles.label, props.disabled && styles.muted]}>{label}</Text>
-      {reason !== undefined && <Text style={[styles.reason, styles.muted]}>{reason}</Text>}
+      <Text
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={[styles.label, props.disabled && styles.muted]}
+      >
+        {label}
+      </Text>
+      {reason !== undefined && (
+        <Text maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={[styles.reason, styles.muted]}>
+          {reason}
+        </Text>
+      )}
     </Tappable>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import EmojiBadge from "@/components/EmojiBadge";
 import IconButton from "@/components/IconButton";
 import { useIsShortScreen } from "@/components/useIsShortScreen";
-import { BAR_TEXT_SCALE, colors, layout, spacing, typography } from "@/constants/theme";
+import { TIGHT_TEXT_SCALE, colors, layout, spacing, typography } from "@/constants/theme";
 import { DEFAULT_EMOJI, type GroupContents } from "@/lib/groups";
 import { commonText } from "@/locales/en/common";
 import { drawText } from "@/locales/en/draw";
@@ -33,13 +33,13 @@ export default function DrawHeader({
             role="heading"
             aria-level={1}
             numberOfLines={current ? 1 : 2}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             style={typography.title}
           >
             {current?.group.name ?? commonText.appName}
           </Text>
           {current && (
-            <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} style={typography.detail}>
+            <Text maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={typography.detail}>
               {drawText.optionCount(current.options.length)}
             </Text>
           )}

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import Segments from "@/components/Segments";
-import { spacing, typography } from "@/constants/theme";
+import { spacing, TIGHT_TEXT_SCALE, typography } from "@/constants/theme";
 import { MAX_WHEEL_OPTIONS } from "@/lib/groups";
 import { drawText } from "@/locales/en/draw";
 import type { DrawMode } from "@/protocol/records";
@@ -26,7 +26,11 @@ function ModeControl({ mode, optionCount, onSelect }: ModeControlProps): ReactNo
         selected={mode}
         onSelect={(value) => value !== mode && onSelect(value)}
       />
-      {isWheelFull && <Text style={styles.hint}>{drawText.wheelLimit(MAX_WHEEL_OPTIONS)}</Text>}
+      {isWheelFull && (
+        <Text maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.hint}>
+          {drawText.wheelLimit(MAX_WHEEL_OPTIONS)}
+        </Text>
+      )}
     </View>
   );
 }

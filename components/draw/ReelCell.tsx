@@ -32,7 +32,10 @@ function ReelCell({ slot, slotCount, height, contents, middleStep }: ReelCellPro
   const placement = useAnimatedStyle(() => ({ transform: [{ translateY: step.get() * height }] }));
 
   return (
-    <Animated.View testID="reel-cell" style={[styles.cell, { height }, selfContained, placement]}>
+    <Animated.View
+      testID="reel-cell"
+      style={[styles.cell, { height }, selfContained(height), placement]}
+    >
       <ReelText content={content} />
     </Animated.View>
   );

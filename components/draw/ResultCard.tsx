@@ -5,7 +5,7 @@ import Icon from "@/components/Icon";
 import IconButton from "@/components/IconButton";
 import Tappable from "@/components/Tappable";
 import {
-  BAR_TEXT_SCALE,
+  TIGHT_TEXT_SCALE,
   colors,
   layout,
   radii,
@@ -47,13 +47,13 @@ export default function ResultCard({
   return (
     <View style={styles.card}>
       <View style={styles.top}>
-        <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.caption}>
+        <Text maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.caption}>
           {drawText.result}
         </Text>
         {removedCount > 0 && (
           <Tappable onPress={onPutBack} style={styles.putBack}>
             <Icon name="rotate-ccw" size={14} color={colors.onNavy} />
-            <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.putBackLabel}>
+            <Text maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.putBackLabel}>
               {drawText.putBack(removedCount)}
             </Text>
           </Tappable>

@@ -8,7 +8,7 @@ import { colors, layout, radii, spacing } from "@/constants/theme";
 import { makeWay } from "@/lib/row-drag";
 
 import DragHandle from "./DragHandle";
-import RowField, { type RowFieldProps } from "./RowField";
+import RowField, { FIELD_HEIGHT, type RowFieldProps } from "./RowField";
 import SwipeToDelete from "./SwipeToDelete";
 import type { RowList } from "./useRowList";
 
@@ -42,7 +42,7 @@ export default function OptionRow({
   return (
     <Animated.View
       onLayout={({ nativeEvent }) => list.reportHeight(id, nativeEvent.layout.height)}
-      style={[styles.row, selfContained, displacement]}
+      style={[styles.row, error === undefined && selfContained(FIELD_HEIGHT + 1), displacement]}
     >
       <SwipeToDelete onDelete={onDelete}>
         <View style={styles.line}>

@@ -6,6 +6,8 @@ import { editorText } from "@/locales/en/editor";
 
 import { useFocusRequest } from "./useFocusRequest";
 
+export const FIELD_HEIGHT = 52;
+
 /** react-native-web has no `submitBehavior`. */
 const WEB_PROPS = Platform.select({ web: { blurOnSubmit: false } });
 
@@ -42,6 +44,7 @@ export default function RowField({
         value={label}
         placeholder={editorText.optionPlaceholder}
         placeholderTextColor={colors.placeholder}
+        autoComplete="off"
         enterKeyHint="next"
         submitBehavior="submit"
         onChangeText={onChange}
@@ -69,7 +72,7 @@ export default function RowField({
 const styles = StyleSheet.create({
   input: {
     ...typography.body,
-    minHeight: 52,
+    minHeight: FIELD_HEIGHT,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
     outlineColor: colors.navy,

@@ -2,7 +2,7 @@ import { type ComponentRef, memo, type ReactNode, type Ref } from "react";
 import { Platform, StyleSheet, Text, type View } from "react-native";
 
 import Tappable from "@/components/Tappable";
-import { BAR_TEXT_SCALE, colors, layout, radii, spacing } from "@/constants/theme";
+import { TIGHT_TEXT_SCALE, colors, layout, radii, spacing } from "@/constants/theme";
 import { groupsText } from "@/locales/en/groups";
 import type { Group } from "@/protocol/records";
 
@@ -44,7 +44,7 @@ function GroupChip({ group, isSelected, ref, onSelect, onOpenMenu }: GroupChipPr
       <Text
         numberOfLines={1}
         selectable={false}
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         style={[styles.label, isSelected && styles.selectedLabel]}
       >
         {group.emoji} {group.name}

@@ -1,9 +1,8 @@
 import { type ReactNode, useRef } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { spacing } from "@/constants/theme";
-
-import { useAnnouncement } from "../useAnnouncement";
 
 interface AnswerProps {
   announcement: string | undefined;

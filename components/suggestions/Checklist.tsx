@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import Banner from "@/components/Banner";
+import Card from "@/components/Card";
+import Tappable from "@/components/Tappable";
 import { colors, layout, spacing, typography } from "@/constants/theme";
 import type { SuggestionList } from "@/lib/suggestions";
 import { suggestionsText } from "@/locales/en/suggestions";
-
-import Banner from "../Banner";
-import Card from "../Card";
-import Tappable from "../Tappable";
 
 import SuggestionRow from "./SuggestionRow";
 
@@ -33,13 +32,8 @@ export default function Checklist({
   return (
     <View>
       {isSample && <Banner tone="blue" message={suggestionsText.samples} />}
-      <View style={layout.row}>
-        <Text
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          style={[typography.caption, layout.fill]}
-        >
+      <View style={styles.heading}>
+        <Text role="heading" aria-level={2} aria-live="polite" style={typography.caption}>
           {suggestionsText.selected(selected.length, labels.length)}
         </Text>
         <Tappable onPress={() => onSelect(isAllSelected ? [] : labels)} style={layout.centred}>
@@ -67,6 +61,7 @@ export default function Checklist({
 }
 
 const styles = StyleSheet.create({
+  heading: { ...layout.row, flexWrap: "wrap", justifyContent: "space-between" },
   selectAll: { fontSize: 14, fontWeight: "700", color: colors.navy },
   note: { ...typography.detail, paddingTop: spacing.sm },
 });

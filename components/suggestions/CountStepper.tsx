@@ -1,12 +1,19 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, TextInput, useWindowDimensions, View } from "react-native";
 
-import { colors, layout, radii, spacing, TOUCH_TARGET, typography } from "@/constants/theme";
+import FieldError from "@/components/FieldError";
+import IconButton from "@/components/IconButton";
+import {
+  colors,
+  layout,
+  radii,
+  spacing,
+  TIGHT_TEXT_SCALE,
+  TOUCH_TARGET,
+  typography,
+} from "@/constants/theme";
 import { stepCount } from "@/lib/suggestion-form";
 import { suggestionsText } from "@/locales/en/suggestions";
-
-import FieldError from "../FieldError";
-import IconButton from "../IconButton";
 
 interface CountStepperProps {
   value: string;
@@ -33,7 +40,11 @@ export default function CountStepper({ value, error, onChange }: CountStepperPro
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <Text aria-hidden style={[typography.label, layout.fill]}>
+        <Text
+          aria-hidden
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={[typography.label, layout.fill]}
+        >
           {suggestionsText.count}
         </Text>
         {stepButton(-1, "minus", suggestionsText.fewer)}
@@ -45,7 +56,7 @@ export default function CountStepper({ value, error, onChange }: CountStepperPro
           onChangeText={onChange}
           style={[
             styles.input,
-            { width: INPUT_WIDTH * Math.max(1, fontScale) },
+            { width: INPUT_WIDTH * Math.min(TIGHT_TEXT_SCALE, Math.max(1, fontScale)) },
             error !== undefined && styles.invalid,
           ]}
         />

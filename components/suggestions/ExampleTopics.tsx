@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import Tappable from "@/components/Tappable";
 import { colors, layout, radii, spacing, typography } from "@/constants/theme";
 import { suggestionsText } from "@/locales/en/suggestions";
 import { EXAMPLE_TOPICS, type ExampleTopic } from "@/protocol/suggestions";
-
-import Tappable from "../Tappable";
 
 interface ExampleTopicsProps {
   topic: string;

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import Banner from "@/components/Banner";
+import Button from "@/components/Button";
 import { colors, radii } from "@/constants/theme";
 import type { SuggestionFailure } from "@/lib/suggestions";
 import { suggestionsText } from "@/locales/en/suggestions";
-
-import Banner from "../Banner";
-import Button from "../Button";
 
 interface FailureBannerProps {
   failure: SuggestionFailure;

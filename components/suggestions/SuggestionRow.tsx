@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import Icon from "@/components/Icon";
+import Tappable from "@/components/Tappable";
 import { colors, layout, radii, spacing, typography } from "@/constants/theme";
 import { suggestionsText } from "@/locales/en/suggestions";
-
-import Icon from "../Icon";
-import Tappable from "../Tappable";
 
 interface SuggestionRowProps {
   label: string;

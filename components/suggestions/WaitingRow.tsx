@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
 
+import Button from "@/components/Button";
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { colors, layout, spacing, typography } from "@/constants/theme";
 import { commonText } from "@/locales/en/common";
 import { suggestionsText } from "@/locales/en/suggestions";
-
-import Button from "../Button";
-import { useAnnouncement } from "../useAnnouncement";
 
 interface WaitingRowProps {
   onCancel: () => void;

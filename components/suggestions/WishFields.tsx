@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
+import Field from "@/components/Field";
 import type { FormField, SuggestionForm } from "@/lib/suggestion-form";
 import { suggestionsText } from "@/locales/en/suggestions";
-
-import Field from "../Field";
 
 import CountStepper from "./CountStepper";
 

@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import Button from "@/components/Button";
+import Dialog from "@/components/Dialog";
+import Field from "@/components/Field";
 import { layout, spacing } from "@/constants/theme";
 import { formatLinkCode, parseLinkCode } from "@/lib/sync/link-code";
 import { commonText } from "@/locales/en/common";
 import { syncText } from "@/locales/en/sync";
-
-import Button from "../Button";
-import Dialog from "../Dialog";
-import Field from "../Field";
 
 import OwnCode from "./OwnCode";
 

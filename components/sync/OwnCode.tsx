@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import Button from "@/components/Button";
+import FieldError from "@/components/FieldError";
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { colors, radii, spacing, typography } from "@/constants/theme";
 import { syncText } from "@/locales/en/sync";
-
-import Button from "../Button";
-import FieldError from "../FieldError";
-import { useAnnouncement } from "../useAnnouncement";
 
 interface OwnCodeProps {
   code: string;

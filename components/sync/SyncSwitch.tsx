@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 
+import type { IconName } from "@/components/Icon";
+import IconTile from "@/components/IconTile";
+import SwitchRow from "@/components/SwitchRow";
 import { colors, type Tone, tones } from "@/constants/theme";
 import type { SyncStatus } from "@/lib/sync/outcome";
 import { syncText } from "@/locales/en/sync";
-
-import type { IconName } from "../Icon";
-import IconTile from "../IconTile";
-import SwitchRow from "../SwitchRow";
 
 interface SyncSwitchProps {
   status: SyncStatus;

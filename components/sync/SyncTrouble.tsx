@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import Banner from "@/components/Banner";
+import Button from "@/components/Button";
 import { spacing } from "@/constants/theme";
 import type { Trouble } from "@/lib/sync/outcome";
 import { commonText } from "@/locales/en/common";
 import { syncText } from "@/locales/en/sync";
-
-import Banner from "../Banner";
-import Button from "../Button";
 
 interface SyncTroubleProps {
   trouble: Trouble;
