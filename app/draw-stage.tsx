@@ -1,11 +1,9 @@
-import { type ReactNode, useCallback, useMemo } from "react";
+import { type ReactNode, useCallback, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Button from "@/components/Button";
+import DrawSurface from "@/components/draw/DrawSurface";
 import ModeControl from "@/components/draw/ModeControl";
-import Reel from "@/components/draw/Reel";
-import SurfaceFrame from "@/components/draw/SurfaceFrame";
-import Wheel from "@/components/draw/Wheel";
 import IconTile from "@/components/IconTile";
 import ListRow from "@/components/ListRow";
 import Page from "@/components/Page";
@@ -36,12 +34,8 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
     [group.id],
   );
   const canDraw = options.length >= MIN_DRAW_OPTIONS;
-  const surface = {
-    labels,
-    winner,
-    position,
-    controls: { enabled: canDraw, grip, onTap: draw },
-  };
+  // The surface renders later than the card, so that it does not hold up the first frame of a spin.
+  const markedWinner = useDeferredValue(winner);
 
   // On a short screen these two share a row, to leave the wheel its room.
   const modeControl = (
@@ -52,15 +46,17 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
   return (
     <Page contentContainerStyle={isShort ? styles.shortPage : styles.page}>
       {!isShort && modeControl}
-      <SurfaceFrame description={drawText.describeSurface(drawText.surface[mode], labels)}>
-        {(size) =>
-          mode === "wheel" ? (
-            <Wheel {...surface} {...size} emoji={group.emoji} rest={rest} flick={flick} />
-          ) : (
-            <Reel {...surface} {...size} />
-          )
-        }
-      </SurfaceFrame>
+      <DrawSurface
+        mode={mode}
+        labels={labels}
+        emoji={group.emoji}
+        winner={markedWinner}
+        position={position}
+        rest={rest}
+        flick={flick}
+        grip={grip}
+        onTap={draw}
+      />
       {canDraw ? (
         <DrawResult
           current={current}

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, Text, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, Text, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { colors, layout, radii, spacing, typography } from "@/constants/theme";
 
 import OutsideTap from "./OutsideTap";
+import Overlay from "./Overlay";
 
 interface DialogProps {
   title: string;
   message?: string;
-  /** Android's back and the Escape key. */
   onDismiss: () => void;
   /** A menu also closes on a tap beside it. A question or a form does not. */
   isMenu?: boolean;
@@ -25,13 +25,7 @@ export default function Dialog({
   children,
 }: DialogProps): ReactNode {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <Overlay label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <SafeAreaView style={styles.frame}>
           {isMenu && <OutsideTap onPress={onDismiss} />}
@@ -46,7 +40,7 @@ export default function Dialog({
           </View>
         </SafeAreaView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useRef } from "react";
-import { Modal, StyleSheet, Text, useWindowDimensions, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +10,7 @@ import { commonText } from "@/locales/en/common";
 
 import IconButton from "./IconButton";
 import OutsideTap from "./OutsideTap";
+import Overlay from "./Overlay";
 
 /** The default spring settles long after the sheet is out of sight, and blocks the screen till then. */
 const SLIDE = { duration: 250 };
@@ -21,10 +22,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * Open for as long as it is rendered. The modal supplies Android's back and the focus trap; it is
- * a window of its own, so gestures need their own root inside it.
- */
+/** Open for as long as it is rendered. In a window of its own, gestures need their own root. */
 export default function Sheet({ title, onClose, onBack, children }: SheetProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
@@ -35,13 +33,7 @@ export default function Sheet({ title, onClose, onBack, children }: SheetProps):
   const slideAway = (): void => sheet.current?.close();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onBack ?? onClose}
-    >
+    <Overlay label={title} onDismiss={onBack ?? onClose}>
       <GestureHandlerRootView style={layout.fill}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, dimming]} />
         <OutsideTap onPress={slideAway} />
@@ -80,7 +72,7 @@ export default function Sheet({ title, onClose, onBack, children }: SheetProps):
           </BottomSheet>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -34,9 +34,10 @@ export function useDraw(current: OpenGroup): Draw {
   const mode = effectiveMode(current);
   const winner = isDrawing ? null : lastWinnerIndex(current);
 
-  // The gesture's worklets keep one function, which calls the latest `draw`.
-  const latestDraw = useRef<(direction: Direction) => void>(null);
+  // The surface and its worklets keep the same functions, which call the latest `draw`.
+  const latestDraw = useRef<(direction?: Direction) => void>(null);
   const onFlick = useCallback((direction: Direction) => latestDraw.current?.(direction), []);
+  const onTap = useCallback(() => latestDraw.current?.(), []);
   const motion = useSurfaceMotion(
     { mode, count: current.options.length, winner },
     !isDrawing,
@@ -86,7 +87,7 @@ export function useDraw(current: OpenGroup): Draw {
     motion,
     isDrawing,
     winner,
-    draw: () => draw(),
+    draw: onTap,
     async removeAndDraw(option) {
       if (isStill() && (await removeOption(option))) draw();
     },

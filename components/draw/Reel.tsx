@@ -28,7 +28,7 @@ export default function Reel({
   const turnHeight = count * cellHeight;
 
   const contents = useMemo(
-    () => labels.map((text) => ({ text, ...fitCellLabel(text, textWidth, cellHeight, fontScale) })),
+    () => labels.map((label) => fitCellLabel(label, textWidth, cellHeight, fontScale)),
     [labels, textWidth, cellHeight, fontScale],
   );
   const middleStep = useDerivedValue(() => stepAt(position.get(), count));

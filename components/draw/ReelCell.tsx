@@ -7,13 +7,10 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { selfContained } from "@/components/web-layers";
-import type { FittedLabel } from "@/lib/draw/label-fit";
 import { modulo } from "@/lib/draw/motion";
-import { stepInSlot } from "@/lib/draw/reel";
+import { type CellContent, stepInSlot } from "@/lib/draw/reel";
 
 import ReelText from "./ReelText";
-
-export type CellContent = FittedLabel & { text: string };
 
 const BLANK: CellContent = { text: "", lines: [], fontSize: 1, width: 0, height: 0, isCut: false };
 

@@ -7,12 +7,13 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { colors } from "@/constants/theme";
-import { type FittedLabel, LINE_HEIGHT } from "@/lib/draw/label-fit";
+import { LINE_HEIGHT } from "@/lib/draw/label-fit";
+import type { CellContent } from "@/lib/draw/reel";
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 export interface ReelTextProps {
-  content: DerivedValue<FittedLabel & { text: string }>;
+  content: DerivedValue<CellContent>;
 }
 
 /** A read-only field, because that is the only text that the UI thread can change by itself. */

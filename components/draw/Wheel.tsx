@@ -15,7 +15,7 @@ import WheelLabel from "./WheelLabel";
 import WheelPointer, { POINTER_OVERHANG } from "./WheelPointer";
 import WinnerSpotlight from "./WinnerSpotlight";
 
-interface WheelProps extends SurfaceProps {
+export interface WheelProps extends SurfaceProps {
   emoji: string;
   rest: SharedValue<number>;
   flick: SharedValue<number>;

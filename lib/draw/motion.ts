@@ -13,7 +13,7 @@ export type Direction = 1 | -1;
 export const USUAL_DIRECTION: Record<DrawMode, Direction> = { wheel: -1, scroll: 1 };
 
 /** How far from its centre, in slices, the pointer may stop on the winner. */
-export const MAX_OFFSET = 0.4;
+const MAX_OFFSET = 0.4;
 const OFFSET_CHOICES = 801;
 const FULL_TURNS = { min: 3, max: 6 };
 const REEL_CELLS_PER_SECOND = 10;

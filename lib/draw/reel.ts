@@ -23,16 +23,21 @@ export function stepInSlot(slot: number, slotCount: number, middleStep: number):
   return first + modulo(slot - first, slotCount);
 }
 
+export interface CellContent extends FittedLabel {
+  text: string;
+}
+
 export function fitCellLabel(
   label: string,
   width: number,
   cellHeight: number,
   fontScale: number,
-): FittedLabel {
-  return fitLabel(label, {
+): CellContent {
+  const fit = fitLabel(label, {
     minFontSize: Math.round(FONT_SIZE.min * fontScale),
     maxFontSize: Math.round(FONT_SIZE.max * fontScale),
     maxLines: 3,
     widthAt: (height) => (height <= cellHeight - 6 ? width : 0),
   });
+  return { ...fit, text: label };
 }

@@ -1,6 +1,6 @@
 import { easeOut, type Spin, stepAt } from "./motion";
 
-export const MAX_TICKS_PER_SECOND = 25;
+const MAX_TICKS_PER_SECOND = 25;
 const TICK_GAP_MS = 1000 / MAX_TICKS_PER_SECOND;
 const FIRM_AT_OR_BELOW_PER_SECOND = 10;
 const FLICK = { degrees: 24, durationMs: 120 };
@@ -42,7 +42,7 @@ export function isTickDue(detent: Detent, step: number, now: number): boolean {
 }
 
 /** Boundaries a second at `position`. Under constant friction, speed goes with √(distance left). */
-export function plannedRate({ from, to, seconds }: Spin, position: number, count: number): number {
+function plannedRate({ from, to, seconds }: Spin, position: number, count: number): number {
   "worklet";
   return (2 * count * Math.sqrt(Math.abs((to - from) * (to - position)))) / seconds;
 }
