@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactNode, useCallback, useState } from "react";
 
 import HistorySheet from "@/components/draw/HistorySheet";
 import ResultCard from "@/components/draw/ResultCard";
@@ -29,6 +30,7 @@ export default function DrawResult({
     useRemovedStore((state) => state.removed),
     current,
   );
+  useFocusEffect(useCallback(() => () => setShowsHistory(false), []));
   const option = winner === null ? undefined : current.options[winner];
 
   return (

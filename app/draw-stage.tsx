@@ -4,13 +4,14 @@ import { StyleSheet, View } from "react-native";
 import Button from "@/components/Button";
 import DrawSurface from "@/components/draw/DrawSurface";
 import ModeControl from "@/components/draw/ModeControl";
+import WheelLimitHint from "@/components/draw/WheelLimitHint";
 import IconTile from "@/components/IconTile";
 import ListRow from "@/components/ListRow";
 import Page from "@/components/Page";
 import { useIsShortScreen } from "@/components/useIsShortScreen";
 import { layout, spacing } from "@/constants/theme";
 import { useDraw } from "@/hooks/useDraw";
-import { MIN_DRAW_OPTIONS, type OpenGroup } from "@/lib/groups";
+import { fitsWheel, MIN_DRAW_OPTIONS, type OpenGroup } from "@/lib/groups";
 import { drawText } from "@/locales/en/draw";
 import type { DrawMode } from "@/protocol/records";
 import { preferMode } from "@/store/groups.store";
@@ -39,13 +40,14 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
 
   // On a short screen these two share a row, to leave the wheel its room.
   const modeControl = (
-    <ModeControl mode={mode} optionCount={options.length} onSelect={selectMode} />
+    <ModeControl mode={mode} fitsWheel={fitsWheel(options)} onSelect={selectMode} />
   );
-  const drawButton = <Button label={drawText.draw} disabled={!canDraw} onPress={draw} />;
+  const drawButton = <Button repeats label={drawText.draw} disabled={!canDraw} onPress={draw} />;
 
   return (
     <Page contentContainerStyle={isShort ? styles.shortPage : styles.page}>
       {!isShort && modeControl}
+      {!fitsWheel(options) && <WheelLimitHint />}
       <DrawSurface
         mode={mode}
         labels={labels}

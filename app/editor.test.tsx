@@ -53,6 +53,17 @@ test("a failed save keeps the draft, and its retry saves what has been typed sin
   expect(stored()).toEqual(["Stew", "Pie"]);
 });
 
+test("an offer to retry does not follow to another screen", async () => {
+  await launch();
+  disk.file.exec("PRAGMA query_only = ON");
+  await press("From template");
+  await press("Coin Flip");
+  expect(screen.getByRole("button", { name: "Try again" })).toBeTruthy();
+  await press("New group");
+  await press("Blank");
+  expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+});
+
 test("a double tap on Save makes one group", async () => {
   await launch();
   await press("Blank");
@@ -117,6 +128,7 @@ test("a paste says what it cut and what did not fit", async () => {
     ),
   ).toBeTruthy();
   expect(screen.getByRole("button", { name: "Add option" })).toBeDisabled();
+  expect(screen.getByText("A group holds up to 100 options.")).toBeTruthy();
 });
 
 test.each([

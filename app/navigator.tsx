@@ -10,6 +10,7 @@ import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import { colors } from "@/constants/theme";
+import { useRetryPerScreen } from "@/hooks/useRetryPerScreen";
 import { useSyncSchedule } from "@/hooks/useSyncSchedule";
 import { commonText } from "@/locales/en/common";
 
@@ -36,14 +37,18 @@ const LINKING: LinkingOptions<Routes> = {
 
 const TITLE = { formatter: () => commonText.appName };
 
-/** Tabs stay mounted once visited, and would show the last visit's state. */
-function WhileFocused({ children }: { children: ReactNode }): ReactNode {
-  return useIsFocused() && children;
+interface SceneProps {
+  route: { name: keyof Routes };
+  children: ReactNode;
 }
 
-const freshOnEachVisit = ({ children }: { children: ReactNode }): ReactElement => (
-  <WhileFocused>{children}</WhileFocused>
-);
+/** Tabs stay mounted once visited. Only Draw should: the others would show the last visit's state. */
+function Scene({ route, children }: SceneProps): ReactNode {
+  useRetryPerScreen();
+  return (useIsFocused() || route.name === "Draw") && children;
+}
+
+const scene = (props: SceneProps): ReactElement => <Scene {...props} />;
 
 const groupBar = ({ state, navigation }: BottomTabBarProps): ReactNode =>
   state.index === 0 && <GroupBar navigation={navigation} />;
@@ -56,14 +61,14 @@ export default function Navigator(): ReactNode {
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false }}
+        screenLayout={scene}
         tabBar={groupBar}
       >
         <Tabs.Screen name="Draw" component={DrawScreen} />
-        <Tabs.Group screenLayout={freshOnEachVisit}>
-          <Tabs.Screen name="Editor" component={EditorScreen} />
-          <Tabs.Screen name="Suggestions" component={SuggestionsScreen} />
-          <Tabs.Screen name="Settings" component={SettingsScreen} />
-        </Tabs.Group>
+
+        <Tabs.Screen name="Editor" component={EditorScreen} />
+        <Tabs.Screen name="Suggestions" component={SuggestionsScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
       </Tabs.Navigator>
     </NavigationContainer>
   );

@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import CrashBoundary from "@/components/CrashBoundary";
 import Notices from "@/components/Notices";
 import Placard from "@/components/Placard";
+import TapShield from "@/components/TapShield";
 import { colors } from "@/constants/theme";
 import { useLaunch } from "@/hooks/useLaunch";
 import { commonText, failureText } from "@/locales/en/common";
@@ -42,6 +43,7 @@ export default function Root(): ReactNode {
             <Launched />
           </CrashBoundary>
           <Notices />
+          <TapShield />
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

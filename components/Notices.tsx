@@ -15,16 +15,18 @@ type NoticeProps = ToastConfigParams<{ retry?: () => void }>;
 function Notice({ text1, props: { retry }, hide }: NoticeProps): ReactNode {
   useAnnouncement(text1);
   return (
-    <View role="alert" style={styles.notice}>
+    <View role="alert" style={[styles.notice, !retry && styles.passing]}>
       <View style={layout.row}>
         <Text style={styles.message}>{text1}</Text>
-        <IconButton
-          bare
-          icon="x"
-          color={colors.onNavy}
-          label={commonText.close}
-          onPress={() => hide()}
-        />
+        {retry && (
+          <IconButton
+            bare
+            icon="x"
+            color={colors.onNavy}
+            label={commonText.close}
+            onPress={() => hide()}
+          />
+        )}
       </View>
       {retry && (
         <Button
@@ -43,9 +45,9 @@ const CONFIG: ToastConfig = {
   success: (notice) => notice.isVisible && <Notice {...notice} />,
 };
 
-/** Where the notice service's messages appear: over the header, clear of the keyboard and the fields. */
+/** Where the notice service's messages appear: below the header, clear of the keyboard. */
 export default function Notices(): ReactNode {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + spacing.xs} />;
+  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 64} />;
 }
 
 const styles = StyleSheet.create({
@@ -56,10 +58,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.text,
   },
+  passing: { pointerEvents: "none" },
   message: {
     ...typography.detail,
     flex: 1,
-    paddingLeft: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     color: colors.onNavy,
   },

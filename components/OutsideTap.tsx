@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 interface OutsideTapProps {
@@ -7,11 +7,15 @@ interface OutsideTapProps {
 
 /** Catches taps beside a sheet or menu. Screen readers and keyboards have its Close button. */
 export default function OutsideTap({ onPress }: OutsideTapProps): ReactNode {
+  // A browser can send the end of the long press that opened a menu here, as a click.
+  const beganHere = useRef(false);
+
   return (
     <Pressable
       aria-hidden
       tabIndex={-1}
-      onPress={onPress}
+      onPressIn={() => (beganHere.current = true)}
+      onPress={() => beganHere.current && onPress()}
       style={[StyleSheet.absoluteFill, styles.unmarked]}
     />
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { Modal } from "react-native";
 
+import TapShield from "./TapShield";
+
 interface OverlayProps {
   label: string;
   /** Android's back and the Escape key. */
@@ -19,6 +21,7 @@ export default function Overlay({ label, onDismiss, children }: OverlayProps): R
       onRequestClose={onDismiss}
     >
       {children}
+      <TapShield />
     </Modal>
   );
 }

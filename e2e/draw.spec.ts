@@ -255,3 +255,34 @@ test("under Reduce Motion the result fades in with no spin", async ({ app, page 
   await expect.poll(async () => FOUR[await sliceUnderPointer(page)]).toBe(winner);
   await expect(app.result().locator("..")).toHaveCSS("animation-duration", "0.25s");
 });
+
+test("Draw again keeps the keyboard's focus, and the results close with the screen", async ({
+  app,
+  page,
+}) => {
+  await start(app);
+  await app.draw();
+  await app.button("Draw again").press("Enter");
+  await expect(app.result()).toBeHidden();
+  await expect(app.result()).toBeVisible();
+  await expect(app.button("Draw again")).toBeFocused();
+
+  await app.button("Settings").click();
+  await app.button("Back").click();
+  expect(await history(app)).toHaveLength(2);
+  await page.goForward();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("on a short screen, going from 13 options to 12 leaves the controls where they were", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await start(app, numbered(13));
+  await app.draw();
+  const before = await app.button("Draw again").boundingBox();
+  await app.draw("Remove this option and draw again");
+  await expect(app.radio("Wheel")).toBeChecked();
+  expect(await app.button("Draw again").boundingBox()).toEqual(before);
+});

@@ -63,6 +63,9 @@ test("a finger's long press opens the menu that duplicates, moves and edits", as
   await app.openChipMenu("A copy");
   await app.button("Move left").click();
   await expect(chips(app)).toHaveText(["🎯 A", "🎯 A copy", "🎯 B"]);
+  await app.openChipMenu("B");
+  await page.touchscreen.tap(20, 100);
+  await expect(page.getByRole("dialog")).toBeHidden();
   await app.chip("B").click({ button: "right" });
   await app.button("Edit").click();
   await expect(app.field("Name")).toHaveValue("B");
@@ -108,4 +111,26 @@ test("a page that is not secure says so", async ({ page, backend }) => {
   });
   await page.goto("http://wheel.test/");
   await expect(page.getByText(/https or localhost/)).toBeVisible();
+});
+
+test("the second half of a double tap does not land on what the first brought up", async ({
+  app,
+  page,
+}) => {
+  async function doubleTap(name: string) {
+    await app.button(name).click({ trial: true });
+    const { x, y } = await centreOf(app.button(name));
+    await page.mouse.dblclick(x, y);
+  }
+  await app.open();
+  await app.addTemplate("Coin Flip");
+  await app.openChipMenu("Coin Flip");
+  await doubleTap("Delete");
+  await app.button("Cancel").click();
+
+  await app.button("Edit group").click();
+  await page.evaluate(() => navigator.clipboard.writeText("Edge"));
+  await doubleTap("Paste list");
+  await app.save();
+  await expect(page.getByRole("img")).toHaveAccessibleName(/: Heads, Tails, Edge$/);
 });

@@ -58,10 +58,10 @@ for (const [width, height] of SIZES) {
 
     await app.newGroup("Blank");
     await app.paste("Pie, mash");
+    await expect(app.field("Option 1")).toHaveValue("Pie, mash");
     await app.field("Option 1").fill("");
     await app.button("Save").click();
     await inspect("editor");
-    await page.getByRole("button", { name: "Close" }).click();
     await visit("Emoji 🎯", "emoji", "Cancel");
     await visit("Move or delete row 1", "row-menu", "Close");
     await page.evaluate(() => navigator.clipboard.writeText(""));

@@ -55,7 +55,6 @@ async function link(first: App, second: App) {
   await second.button("Link another device").click();
   await second.field("Code from another device").fill(code);
   await second.button("Link").click();
-  await second.page.getByRole("alert").getByRole("button", { name: "Close" }).click();
 
   for (const app of [first, second]) {
     await expect(text(app, "Synced")).toBeVisible();

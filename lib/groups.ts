@@ -36,8 +36,10 @@ export interface GroupSeed extends Pick<Group, "name" | "emoji"> {
 /** Only the fields that change, so that another device's edits to the others survive. */
 export type Edit<T extends SyncedRecord> = Pick<T, "id"> & Partial<Omit<T, "updatedAt">>;
 
+export const fitsWheel = (options: Option[]): boolean => options.length <= MAX_WHEEL_OPTIONS;
+
 export function effectiveMode({ group, options }: GroupContents): DrawMode {
-  return options.length > MAX_WHEEL_OPTIONS ? "scroll" : group.preferredMode;
+  return fitsWheel(options) ? group.preferredMode : "scroll";
 }
 
 export function groupToOpen(groups: Group[], lastGroupId: string | null): Group | undefined {

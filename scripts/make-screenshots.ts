@@ -33,7 +33,6 @@ async function makeScreenshots(): Promise<void> {
   await app.button("Generate").click();
   await capture("suggestions");
   await app.button("Add selected").click();
-  await app.button("Close").click();
   await app.draw();
   await capture("reel");
 

@@ -41,7 +41,8 @@ export default function ResultCard({
   onPutBack,
   onShowHistory,
 }: ResultCardProps): ReactNode {
-  const hasResult = winnerLabel !== undefined;
+  // Enabled through a draw, which ignores them, so that they keep the keyboard's focus.
+  const hasResult = winnerLabel !== undefined || isDrawing;
   const canRemove = labels.length > MIN_DRAW_OPTIONS;
 
   return (
@@ -73,6 +74,7 @@ export default function ResultCard({
       />
       <View style={styles.actions}>
         <CardAction
+          repeats
           label={drawText.drawAgain}
           disabled={!hasResult}
           onPress={onDrawAgain}

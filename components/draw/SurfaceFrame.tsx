@@ -3,7 +3,7 @@ import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from "rea
 
 import { layout } from "@/constants/theme";
 
-const MIN_HEIGHT = 170;
+const MIN_HEIGHT = 200;
 
 interface SurfaceFrameProps {
   /** What a screen reader hears in place of the picture. */
@@ -25,7 +25,7 @@ export default function SurfaceFrame({ description, children }: SurfaceFrameProp
         // A browser reports no size while another screen covers this one.
         if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout);
       }}
-      style={[layout.fill, { minHeight: MIN_HEIGHT * Math.min(1.7, fontScale) }]}
+      style={[layout.fill, { minHeight: MIN_HEIGHT * Math.min(1.4, fontScale) }]}
     >
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
         {size && children({ width: size.width, height: size.height })}

@@ -1,9 +1,9 @@
 import { type ReactNode, useDeferredValue } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import Button from "@/components/Button";
-import { colors, layout, radii, shadows, spacing } from "@/constants/theme";
+import { colors, layout, radii, shadows, spacing, typography } from "@/constants/theme";
 import { editorText } from "@/locales/en/editor";
 import { MAX_OPTIONS } from "@/protocol/limits";
 
@@ -55,6 +55,7 @@ export default function OptionList({
           onPress={onAdd}
           style={styles.add}
         />
+        {isFull && <Text style={styles.full}>{editorText.full}</Text>}
       </View>
       {footer}
     </Animated.ScrollView>
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.card,
   },
+  full: { ...typography.detail, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   add: { justifyContent: "flex-start" },
 });

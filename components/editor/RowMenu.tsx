@@ -28,6 +28,7 @@ export default function RowMenu({
   return (
     <Dialog isMenu title={title} onDismiss={onClose}>
       <Button
+        repeats
         label={editorText.moveUp}
         icon="arrow-up"
         variant="secondary"
@@ -35,6 +36,7 @@ export default function RowMenu({
         onPress={() => onMove(index, index - 1)}
       />
       <Button
+        repeats
         label={editorText.moveDown}
         icon="arrow-down"
         variant="secondary"

@@ -31,12 +31,16 @@ export default function GroupSwitcher({
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const chips = useRef<ComponentRef<typeof View>>(null);
   const selectedChip = useRef<ComponentRef<typeof View>>(null);
+  const isPlaced = useRef(false);
   const [width, setWidth] = useState(0);
 
   useEffect(() => {
-    if (!chips.current) return;
+    if (!chips.current || width === 0) return;
+    // The bar appears with its chip already in view; only later changes glide.
+    const animated = isPlaced.current;
+    isPlaced.current = true;
     selectedChip.current?.measureLayout(chips.current, (x, _y, chipWidth) =>
-      scroller.current?.scrollTo({ x: Math.max(0, x - (width - chipWidth) / 2) }),
+      scroller.current?.scrollTo({ x: Math.max(0, x - (width - chipWidth) / 2), animated }),
     );
   }, [selectedId, groups, width]);
 

@@ -29,6 +29,7 @@ export default function CountStepper({ value, error, onChange }: CountStepperPro
     const next = stepCount(value, step);
     return (
       <IconButton
+        repeats
         icon={icon}
         label={label}
         disabled={next === value}

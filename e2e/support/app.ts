@@ -63,7 +63,7 @@ export class App {
     await this.field("Name").fill(name);
     if (labels.length > 0) {
       await this.paste(labels.join("\n"));
-      await this.page.getByRole("alert").getByRole("button", { name: "Close" }).click();
+      await expect(this.field("Option 1")).not.toHaveValue("");
     }
     await this.save();
   }
