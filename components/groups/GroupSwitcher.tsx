@@ -1,4 +1,11 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
+import {
+  type ComponentRef,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,6 +16,9 @@ import { groupsText } from "@/locales/en/groups";
 import type { Group } from "@/protocol/records";
 
 import GroupChip from "./GroupChip";
+
+/** More chips than this follow the rest of the screen, so that they do not hold it up. */
+const CHIPS_AT_ONCE = 12;
 
 interface GroupSwitcherProps {
   groups: Group[];
@@ -31,6 +41,7 @@ export default function GroupSwitcher({
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const chips = useRef<ComponentRef<typeof View>>(null);
   const selectedChip = useRef<ComponentRef<typeof View>>(null);
+  const shown = useDeferredValue(groups, groups.length > CHIPS_AT_ONCE ? [] : groups);
   const isPlaced = useRef(false);
   const [width, setWidth] = useState(0);
 
@@ -42,7 +53,7 @@ export default function GroupSwitcher({
     selectedChip.current?.measureLayout(chips.current, (x, _y, chipWidth) =>
       scroller.current?.scrollTo({ x: Math.max(0, x - (width - chipWidth) / 2), animated }),
     );
-  }, [selectedId, groups, width]);
+  }, [selectedId, shown, width]);
 
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -54,9 +65,9 @@ export default function GroupSwitcher({
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={styles.scroller}
         >
-          {groups.length > 0 && (
+          {shown.length > 0 && (
             <View ref={chips} role="tablist" aria-label={groupsText.switcher} style={styles.chips}>
-              {groups.map((group) => (
+              {shown.map((group) => (
                 <GroupChip
                   key={group.id}
                   ref={group.id === selectedId ? selectedChip : undefined}
