@@ -5,6 +5,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(__dirname);
 // expo-sqlite's web build loads SQLite as WebAssembly.
 config.resolver.assetExts.push("wasm");
+// Compresses harder than the default, to keep the web build inside its 600 kB.
+config.transformer.minifierConfig.compress = { passes: 2 };
 
 // Settings are compiled in, and Metro's cache would otherwise keep an earlier build's values.
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
