@@ -2,6 +2,7 @@ import { DatabaseSync } from "node:sqlite";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { getRandomValues } from "expo-crypto";
 import { AccessibilityInfo, AppState, Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -16,6 +17,7 @@ import { useRemovedStore } from "@/store/results.store";
 
 import { device } from "./device";
 import { disk } from "./expo-sqlite";
+import { seededBytes } from "./seeded-bytes";
 
 const FRAME_MS = 16;
 const appStateListeners = new Set<(state: string) => void>();
@@ -25,6 +27,8 @@ beforeEach(async () => {
   disk.file = new DatabaseSync(":memory:");
   await AsyncStorage.clear();
   Object.assign(device, { sounds: [], haptics: [], faults: { sound: false, haptics: false } });
+  const bytes = seededBytes(1);
+  jest.mocked(getRandomValues).mockImplementation(({ length }) => bytes(length));
   AppState.currentState = "active";
   jest.mocked(AppState.addEventListener).mockImplementation((_event, listener) => {
     appStateListeners.add(listener);
