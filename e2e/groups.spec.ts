@@ -80,6 +80,18 @@ test("the selected chip scrolls into view", async ({ app, page }) => {
   await expect(app.chip("name 1")).toBeInViewport({ ratio: 0.99 });
 });
 
+test("a long row of chips opens on the selected one", async ({ app, page }) => {
+  await addGroups(app, "A");
+  for (let count = 1; count < 15; count++) {
+    await chips(app).first().click({ button: "right" });
+    await app.button("Duplicate").click();
+    await expect(chips(app)).toHaveCount(count + 1);
+  }
+  await page.reload();
+  await expect(chips(app).nth(14)).toBeInViewport({ ratio: 0.99 });
+  await expect(app.button("New group")).toBeInViewport({ ratio: 1 });
+});
+
 test("the app draws and edits with the backend down", async ({ app, backend }) => {
   await app.open({ spinSeconds: 2, syncOn: true });
   await app.page.waitForLoadState("networkidle");
