@@ -11,7 +11,7 @@ import Page from "@/components/Page";
 import { useIsShortScreen } from "@/components/useIsShortScreen";
 import { layout, spacing } from "@/constants/theme";
 import { useDraw } from "@/hooks/useDraw";
-import { fitsWheel, MIN_DRAW_OPTIONS, type OpenGroup } from "@/lib/groups";
+import { fitsWheel, isEnoughToDraw, type OpenGroup } from "@/lib/groups";
 import { drawText } from "@/locales/en/draw";
 import type { DrawMode } from "@/protocol/records";
 import { preferMode } from "@/store/groups.store";
@@ -34,7 +34,7 @@ export default function DrawStage({ current, onEdit }: DrawStageProps): ReactNod
     (next: DrawMode) => isStill() && preferMode(group.id, next),
     [group.id],
   );
-  const canDraw = options.length >= MIN_DRAW_OPTIONS;
+  const canDraw = isEnoughToDraw(options.length);
   // The surface renders later than the card, so that it does not hold up the first frame of a spin.
   const markedWinner = useDeferredValue(winner);
 

@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 
 import { uniformIndex } from "@/lib/draw/fairness";
 import { type Direction, USUAL_DIRECTION } from "@/lib/draw/motion";
-import { effectiveMode, lastWinnerIndex, MIN_DRAW_OPTIONS, type OpenGroup } from "@/lib/groups";
+import { effectiveMode, isEnoughToDraw, lastWinnerIndex, type OpenGroup } from "@/lib/groups";
 import type { DrawMode, Option } from "@/protocol/records";
 import { secureBytes } from "@/services/random.service";
 import { cueResult, silenceCues } from "@/store/cues";
@@ -47,7 +47,7 @@ export function useDraw(current: OpenGroup): Draw {
   function draw(direction?: Direction): void {
     // Read afresh: after "Remove this option", this runs before the screen has rendered again.
     const group = useGroupsStore.getState().current;
-    if (!group || group.options.length < MIN_DRAW_OPTIONS || !isStill()) return;
+    if (!group || !isEnoughToDraw(group.options.length) || !isStill()) return;
 
     const count = group.options.length;
     const index = uniformIndex(count, secureBytes);

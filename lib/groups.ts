@@ -4,7 +4,7 @@ import { cutText } from "@/protocol/text";
 
 export const DEFAULT_EMOJI = "🎯";
 export const MAX_WHEEL_OPTIONS = 12;
-export const MIN_DRAW_OPTIONS = 2;
+const MIN_DRAW_OPTIONS = 2;
 export const RESULTS_KEPT = 20;
 
 export interface DrawResult {
@@ -35,6 +35,8 @@ export interface GroupSeed extends Pick<Group, "name" | "emoji"> {
 
 /** Only the fields that change, so that another device's edits to the others survive. */
 export type Edit<T extends SyncedRecord> = Pick<T, "id"> & Partial<Omit<T, "updatedAt">>;
+
+export const isEnoughToDraw = (optionCount: number): boolean => optionCount >= MIN_DRAW_OPTIONS;
 
 export const fitsWheel = (options: Option[]): boolean => options.length <= MAX_WHEEL_OPTIONS;
 

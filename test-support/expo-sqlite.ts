@@ -2,8 +2,6 @@ import { DatabaseSync } from "node:sqlite";
 
 import { connect } from "./node-sqlite";
 
-export { connect };
-
 /** The phone's database file. Tests replace it to get a fresh install. */
 export const disk = { file: new DatabaseSync(":memory:") };
 

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 
-import { MIN_DRAW_OPTIONS } from "@/lib/groups";
+import { isEnoughToDraw } from "@/lib/groups";
 import { drawText } from "@/locales/en/draw";
 import type { DrawMode } from "@/protocol/records";
 
@@ -16,7 +16,7 @@ interface DrawSurfaceProps
 
 function DrawSurface({ mode, grip, onTap, ...surface }: DrawSurfaceProps): ReactNode {
   const Surface = mode === "wheel" ? Wheel : Reel;
-  const controls = { enabled: surface.labels.length >= MIN_DRAW_OPTIONS, grip, onTap };
+  const controls = { enabled: isEnoughToDraw(surface.labels.length), grip, onTap };
 
   return (
     <SurfaceFrame description={drawText.describeSurface(drawText.surface[mode], surface.labels)}>

@@ -13,7 +13,7 @@ import {
   spacing,
   typography,
 } from "@/constants/theme";
-import { MIN_DRAW_OPTIONS } from "@/lib/groups";
+import { isEnoughToDraw } from "@/lib/groups";
 import { drawText } from "@/locales/en/draw";
 
 import CardAction from "./CardAction";
@@ -43,7 +43,7 @@ export default function ResultCard({
 }: ResultCardProps): ReactNode {
   // Enabled through a draw, which ignores them, so that they keep the keyboard's focus.
   const hasResult = winnerLabel !== undefined || isDrawing;
-  const canRemove = labels.length > MIN_DRAW_OPTIONS;
+  const canRemove = isEnoughToDraw(labels.length - 1);
 
   return (
     <View style={styles.card}>
